@@ -1,0 +1,116 @@
+// Balances count `baseAmount`: fees never change what an estimate is owed.
+import { formatPercentage } from './format';
+import { calculatePercentage, subtractAmount, sumAmounts } from './money';
+
+export const PAYMENT_LIMITS = {
+  baseAmount: { minimum: 1, maximum: 950000, decimalPlaces: 2 },
+  depositPct: { minimum: 10, maximum: 100, decimalPlaces: 2 },
+};
+
+export const FUNDING_METHOD_LABELS = {
+  credit_card: 'credit card',
+  debit_card: 'debit card',
+  bank_debit: 'bank debit',
+};
+
+/** Whether the request still awaits its money. */
+export function isOpenRequest({ status }) {
+  return status === 'requested' || status === 'processing';
+}
+
+function sumBaseAmounts(paymentRequests) {
+  return sumAmounts(paymentRequests.map(request => request.baseAmount));
+}
+
+/**
+ * @param {number} total The estimate's total.
+ * @param {object[]} paymentRequests The estimate's requests.
+ * @returns {{paidAmount: number, requestedAmount: number, remainingAmount: number, isPaidInFull: boolean}}
+ *   `requestedAmount` is open; `remainingAmount` is neither paid nor open.
+ */
+export function calculateBalance(total, paymentRequests) {
+  const paidAmount = sumBaseAmounts(
+    paymentRequests.filter(request => request.status === 'paid'),
+  );
+  const requestedAmount = sumBaseAmounts(paymentRequests.filter(isOpenRequest));
+  const committedAmount = sumAmounts([paidAmount, requestedAmount]);
+  return {
+    paidAmount,
+    requestedAmount,
+    remainingAmount: Math.max(subtractAmount(total, committedAmount), 0),
+    isPaidInFull: paidAmount >= total,
+  };
+}
+
+/**
+ * @param {{amountKind: 'full' | 'deposit' | 'fixed', depositPct?: number, fixedAmount?: number}} input
+ * @param {{total: number, remainingAmount: number}} balance
+ * @returns {number}
+ */
+export function calculateBaseAmount(input, { total, remainingAmount }) {
+  switch (input.amountKind) {
+    case 'deposit':
+      return calculatePercentage(total, input.depositPct);
+    case 'fixed':
+      return input.fixedAmount;
+    default:
+      return remainingAmount;
+  }
+}
+
+/** What a paid request leaves the contractor after refunds. The processor keeps its fee. */
+export function calculateRetainedPayout({ netPayout, refundedAmount }) {
+  return subtractAmount(netPayout, refundedAmount);
+}
+
+/** `Deposit`, `Balance`, `Full total` or `Payment`. */
+export function getAmountLabel({ amountKind, isBalance }) {
+  if (amountKind === 'full') {
+    return isBalance ? 'Balance' : 'Full total';
+  }
+  return amountKind === 'deposit' ? 'Deposit' : 'Payment';
+}
+
+/** As `getAmountLabel`, with a deposit's percentage: `50% deposit`. */
+export function getRequestTitle(request) {
+  return request.amountKind === 'deposit'
+    ? `${formatPercentage(request.depositPct)} deposit`
+    : getAmountLabel(request);
+}
+
+/** The breakdown that was previewed for the method that the client used, if any. */
+export function getPreviewedFee({ feeBreakdowns, paidMethod }) {
+  return feeBreakdowns.find(({ method }) => method === paidMethod);
+}
+
+function findRequestWithStatus(paymentRequests, statuses) {
+  return paymentRequests.find(({ status }) => statuses.includes(status));
+}
+
+/** The request that rules out revising its estimate, if any. */
+export function findRevisionBlocker(paymentRequests) {
+  return findRequestWithStatus(paymentRequests, ['paid', 'processing']);
+}
+
+/** The request that rules out deleting its estimate, if any. */
+export function findDeletionBlocker(paymentRequests) {
+  return findRequestWithStatus(paymentRequests, [
+    'paid',
+    'processing',
+    'refunded',
+  ]);
+}
+
+/** The newest request, if it failed and can therefore be sent again. */
+export function findUnresolvedFailure(paymentRequests) {
+  const newestRequest = sortNewestFirst(paymentRequests)[0];
+  return newestRequest?.status === 'failed' ? newestRequest : undefined;
+}
+
+/** @returns {object[]} A sorted copy of `paymentRequests`. */
+export function sortNewestFirst(paymentRequests) {
+  return [...paymentRequests].sort(
+    (first, second) =>
+      Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
+}

@@ -1,0 +1,29 @@
+import {
+  calculatePercentage,
+  multiplyAmount,
+  subtractAmount,
+  sumAmounts,
+} from './money';
+
+export const MAX_ESTIMATE_TOTAL = 99999999.99;
+
+/** @param {{qty: number, unitPrice: number}} lineItem @returns {number} */
+export function calculateLineTotal({ qty, unitPrice }) {
+  return multiplyAmount(unitPrice, qty);
+}
+
+/**
+ * A `discountAmt` above the subtotal is capped, so the total is never negative.
+ *
+ * @param {{qty: number, unitPrice: number}[]} lineItems
+ * @param {{discountAmt: number, taxRatePct: number}} estimate
+ * @returns {{subtotal: number, appliedDiscount: number, taxAmt: number, total: number}}
+ */
+export function calculateTotals(lineItems, { discountAmt, taxRatePct }) {
+  const subtotal = sumAmounts(lineItems.map(calculateLineTotal));
+  const appliedDiscount = Math.min(discountAmt, subtotal);
+  const taxableAmount = subtractAmount(subtotal, appliedDiscount);
+  const taxAmt = calculatePercentage(taxableAmount, taxRatePct);
+  const total = sumAmounts([taxableAmount, taxAmt]);
+  return { subtotal, appliedDiscount, taxAmt, total };
+}
