@@ -7,14 +7,18 @@ const DECIMAL_PATTERN = /^(\d+\.?\d*|\.\d+)$/;
 const GROUPED_PATTERN = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 const FRACTION_PATTERN = /^(?:(\d+)[ -]+)?(\d+) ?\/ ?(\d+)$/;
 const VULGAR_FRACTION_PATTERN = /[¼-¾⅐-⅞]/g;
+const FULL_WIDTH_PATTERN = /[！-～]/g;
 const MAX_DIGIT_COUNT = 15;
 const FRACTION_DECIMAL_PLACES = 3;
 
 /** Rewrites `1½` as `1 1/2`, and full-width digits and spaces as ASCII. */
 function normalizeText(text) {
   return text
-    .replace(VULGAR_FRACTION_PATTERN, ' $&')
-    .normalize('NFKC')
+    .replace(
+      VULGAR_FRACTION_PATTERN,
+      fraction => ` ${fraction.normalize('NFKC')}`,
+    )
+    .replace(FULL_WIDTH_PATTERN, character => character.normalize('NFKC'))
     .replace(/⁄/g, '/')
     .replace(/\s+/g, ' ')
     .trim();
