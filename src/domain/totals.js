@@ -1,3 +1,4 @@
+import { formatMoney, formatPercentage } from './format';
 import {
   calculatePercentage,
   multiplyAmount,
@@ -26,4 +27,22 @@ export function calculateTotals(lineItems, { discountAmt, taxRatePct }) {
   const taxAmt = calculatePercentage(taxableAmount, taxRatePct);
   const total = sumAmounts([taxableAmount, taxAmt]);
   return { subtotal, appliedDiscount, taxAmt, total };
+}
+
+/**
+ * The rows under a proposal's line items. A discount or tax rate of 0 has no row.
+ *
+ * @param {ReturnType<typeof calculateTotals>} totals
+ * @param {number} taxRatePct
+ * @returns {{label: string, amount: string}[]}
+ */
+export function listTotalRows(totals, taxRatePct) {
+  return [
+    ['Subtotal', totals.subtotal],
+    totals.appliedDiscount > 0 && ['Discount', -totals.appliedDiscount],
+    taxRatePct > 0 && [`Tax (${formatPercentage(taxRatePct)})`, totals.taxAmt],
+    ['Total', totals.total],
+  ]
+    .filter(Boolean)
+    .map(([label, amount]) => ({ label, amount: formatMoney(amount) }));
 }

@@ -1,0 +1,91 @@
+// The page is 720 CSS pixels wide: US Letter less half-inch margins. A fixed width makes iOS,
+// which scales content to the paper, lay it out as Android does. Anything that can cross a page
+// is a block or a table, because WebKit does not break flex and grid containers between pages.
+export const PROPOSAL_STYLES = `
+@page { size: letter; margin: 0.5in; }
+* { box-sizing: border-box; margin: 0; padding: 0; }
+html {
+  -webkit-text-size-adjust: 100%;
+  -webkit-print-color-adjust: exact;
+  print-color-adjust: exact;
+}
+body {
+  color: #111827;
+  font: 13px/19px Inter, -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif;
+  font-variant-ligatures: none;
+  overflow-wrap: anywhere;
+  word-break: break-word;
+}
+main { width: 720px; }
+@media screen {
+  main { width: 816px; min-height: 1056px; margin: 0 auto; padding: 48px; background: #fff; }
+}
+table { width: 100%; border-spacing: 0; }
+th, td { text-align: left; vertical-align: top; }
+h1, h2 { page-break-after: avoid; }
+h2, .facts th {
+  padding-bottom: 4px;
+  color: #586174;
+  font-size: 10px;
+  font-weight: 700;
+  letter-spacing: 0.04em;
+  text-transform: uppercase;
+}
+section { margin-top: 26px; }
+.text, .address { white-space: pre-line; }
+.text + .text { margin-top: 9px; }
+.muted { color: #586174; }
+.unbroken { page-break-inside: avoid; }
+.figure { text-align: right; white-space: nowrap; }
+
+header { display: flex; align-items: center; padding-bottom: 22px; border-bottom: 2px solid #111827; }
+.logo { flex: none; max-width: 220px; max-height: 72px; margin-right: 16px; }
+.initials {
+  flex: none;
+  width: 56px;
+  margin-right: 16px;
+  border-radius: 12px;
+  background: #5b3a21;
+  color: #fff;
+  font-size: 18px;
+  font-weight: 700;
+  line-height: 56px;
+  text-align: center;
+}
+.business { flex: 1; min-width: 0; margin-right: 24px; }
+.business-name { font-size: 18px; font-weight: 700; line-height: 24px; }
+.document-name { font-size: 28px; font-weight: 800; line-height: 34px; }
+
+.facts { margin-top: 18px; table-layout: fixed; }
+.facts th, .facts td { padding-right: 16px; }
+.facts th:first-child { width: 37%; }
+.facts .figure { padding-right: 0; }
+.facts strong.total { font-size: 16px; }
+h1 { margin-top: 28px; font-size: 22px; font-weight: 800; line-height: 28px; }
+h1 + section { margin-top: 10px; }
+
+.items { margin-top: 24px; }
+.items th, .items td { padding: 9px 12px; }
+.items th { background: #f1f2f7; font-size: 12px; }
+.items th:first-child { width: 100%; }
+.items td { border-bottom: 1px solid #e0e3eb; }
+.items .figure { padding-left: 20px; }
+.totals { width: 320px; margin: 12px 0 0 auto; padding: 0 12px; }
+.totals th, .totals td { padding: 3px 0; font-weight: 400; }
+.totals tr:nth-last-child(2) > * { padding-bottom: 10px; }
+.totals tr:last-child > * {
+  padding-top: 10px;
+  border-top: 2px solid #111827;
+  font-size: 19px;
+  font-weight: 800;
+  line-height: 26px;
+}
+
+.photo-row { font-size: 0; line-height: 0; white-space: nowrap; }
+.photo-row h2 { padding-bottom: 8px; line-height: 19px; }
+.photo-row + .photo-row { padding-top: 12px; }
+.photo-row img { width: 232px; height: 174px; border-radius: 8px; object-fit: cover; }
+.photo-row img + img { margin-left: 12px; }
+.terms { font-size: 12px; line-height: 18px; }
+footer { margin-top: 26px; padding: 14px 16px; border: 1px solid #e0e3eb; border-radius: 8px; }
+`;

@@ -1,0 +1,109 @@
+import Mustache from 'mustache';
+import { formatLongDate } from '../domain/dates';
+import { formatMoney, formatQuantity, getInitials } from '../domain/format';
+import {
+  calculateLineTotal,
+  calculateTotals,
+  listTotalRows,
+} from '../domain/totals';
+import { PROPOSAL_STYLES } from './proposalStyles';
+import { PROPOSAL_TEMPLATE } from './proposalTemplate';
+
+const FEE_DISCLOSURE = 'A fee applies if you pay by credit card.';
+const PHOTOS_PER_ROW = 3;
+// A longer description may cross a page break instead of leaving a gap before it.
+const MAX_UNBROKEN_DESCRIPTION_LENGTH = 400;
+const MAX_FILE_NAME_LENGTH = 60;
+
+function splitParagraphs(text) {
+  return text
+    .split(/\n\s*\n/)
+    .map(paragraph => paragraph.trim())
+    .filter(Boolean);
+}
+
+function groupPhotoRows(dataUris) {
+  const rowCount = Math.ceil(dataUris.length / PHOTOS_PER_ROW);
+  return Array.from({ length: rowCount }, (_, index) => ({
+    isFirst: index === 0,
+    dataUris: dataUris.slice(
+      index * PHOTOS_PER_ROW,
+      (index + 1) * PHOTOS_PER_ROW,
+    ),
+  }));
+}
+
+function createLineItemView(lineItem) {
+  return {
+    description: lineItem.description,
+    isShort: lineItem.description.length <= MAX_UNBROKEN_DESCRIPTION_LENGTH,
+    quantity: formatQuantity(lineItem.qty, lineItem.unit),
+    unitPrice: formatMoney(lineItem.unitPrice),
+    lineTotal: formatMoney(calculateLineTotal(lineItem)),
+  };
+}
+
+/**
+ * The proposal as a self-contained HTML document, for both the preview and the PDF.
+ *
+ * @param {object} proposal
+ * @param {object} proposal.business
+ * @param {object} proposal.client
+ * @param {object} proposal.estimate
+ * @param {object[]} proposal.lineItems In display order.
+ * @param {string} proposal.date The calendar date of issue.
+ * @param {string | null} proposal.logoDataUri
+ * @param {string[]} proposal.photoDataUris
+ * @returns {string}
+ */
+export function renderProposalHtml({
+  business,
+  client,
+  estimate,
+  lineItems,
+  date,
+  logoDataUri,
+  photoDataUris,
+}) {
+  const totals = calculateTotals(lineItems, estimate);
+  return Mustache.render(PROPOSAL_TEMPLATE, {
+    styles: PROPOSAL_STYLES,
+    documentTitle: `Proposal from ${business.name}`,
+    logoDataUri,
+    businessName: business.name,
+    businessInitials: getInitials(business.name),
+    businessPhone: business.phone,
+    licenseNo: business.licenseNo,
+    reference: estimate.number
+      ? `#${estimate.number} · version ${estimate.version}`
+      : 'Draft',
+    clientName: client.name,
+    clientDetails: [client.jobAddress, client.phone, client.email].filter(
+      Boolean,
+    ),
+    date: formatLongDate(date),
+    validUntil: formatLongDate(estimate.validUntil),
+    title: estimate.title,
+    total: formatMoney(totals.total),
+    scopeParagraphs: splitParagraphs(estimate.scopeText),
+    lineItems: lineItems.map(createLineItemView),
+    totalRows: listTotalRows(totals, estimate.taxRatePct),
+    photoRows: groupPhotoRows(photoDataUris),
+    termsParagraphs: [
+      ...splitParagraphs(business.termsText),
+      ...(business.feePayer === 'client' ? [FEE_DISCLOSURE] : []),
+    ],
+  });
+}
+
+/** Such as `Proposal-1042-Dana-Whitfield`: safe in a path and a URI, without an extension. */
+export function getProposalFileName(estimate, client) {
+  const clientWords = client.name
+    .normalize('NFD')
+    .replace(/\p{M}/gu, '')
+    .match(/[A-Za-z0-9]+/g);
+  return ['Proposal', estimate.number, ...(clientWords ?? [])]
+    .filter(Boolean)
+    .join('-')
+    .slice(0, MAX_FILE_NAME_LENGTH);
+}
