@@ -1,0 +1,11 @@
+/** Creates a set of listeners. `subscribe` returns the function that unsubscribes. */
+export function createEmitter() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emit: value => [...listeners].forEach(listener => listener(value)),
+  };
+}
