@@ -1,6 +1,5 @@
 // The page is 720 CSS pixels wide: US Letter less half-inch margins. A fixed width makes iOS,
-// which scales content to the paper, lay it out as Android does. Anything that can cross a page
-// is a block or a table, because WebKit does not break flex and grid containers between pages.
+// which scales content to the paper, lay it out as Android does.
 export const PROPOSAL_STYLES = `
 @page { size: letter; margin: 0.5in; }
 * { box-sizing: border-box; margin: 0; padding: 0; }
@@ -22,7 +21,6 @@ main { width: 720px; }
 }
 table { width: 100%; border-spacing: 0; }
 th, td { text-align: left; vertical-align: top; }
-h1, h2 { page-break-after: avoid; }
 h2, .facts th {
   padding-bottom: 4px;
   color: #586174;
@@ -31,14 +29,14 @@ h2, .facts th {
   letter-spacing: 0.04em;
   text-transform: uppercase;
 }
-section { margin-top: 26px; }
+section { margin-top: 10px; }
+h2 { margin-top: 20px; }
+h1 + section h2, h2:empty { margin-top: 0; }
 .text, .address { white-space: pre-line; }
-.text + .text { margin-top: 9px; }
 .muted { color: #586174; }
-.unbroken { page-break-inside: avoid; }
 .figure { text-align: right; white-space: nowrap; }
 
-header { display: flex; align-items: center; padding-bottom: 22px; border-bottom: 2px solid #111827; }
+header { display: flex; align-items: center; padding-bottom: 18px; border-bottom: 2px solid #111827; }
 .logo { flex: none; max-width: 220px; max-height: 72px; margin-right: 16px; }
 .initials {
   flex: none;
@@ -58,14 +56,11 @@ header { display: flex; align-items: center; padding-bottom: 22px; border-bottom
 
 .facts { margin-top: 18px; table-layout: fixed; }
 .facts th, .facts td { padding-right: 16px; }
-.facts th:first-child { width: 37%; }
-.facts .figure { padding-right: 0; }
-.facts strong.total { font-size: 16px; }
-h1 { margin-top: 28px; font-size: 22px; font-weight: 800; line-height: 28px; }
-h1 + section { margin-top: 10px; }
+.facts th:first-child { width: 46%; }
+h1 { margin-top: 22px; font-size: 22px; font-weight: 800; line-height: 28px; }
 
-.items { margin-top: 24px; }
-.items th, .items td { padding: 9px 12px; }
+.items { margin-top: 20px; }
+.items th, .items td { padding: 7px 12px; }
 .items th { background: #f1f2f7; font-size: 12px; }
 .items th:first-child { width: 100%; }
 .items td { border-bottom: 1px solid #e0e3eb; }
@@ -81,11 +76,11 @@ h1 + section { margin-top: 10px; }
   line-height: 26px;
 }
 
-.photo-row { font-size: 0; line-height: 0; white-space: nowrap; }
-.photo-row h2 { padding-bottom: 8px; line-height: 19px; }
-.photo-row + .photo-row { padding-top: 12px; }
-.photo-row img { width: 232px; height: 174px; border-radius: 8px; object-fit: cover; }
-.photo-row img + img { margin-left: 12px; }
+.photos { display: flex; padding-top: 2px; }
+.photos img { width: 232px; height: 156px; border-radius: 8px; object-fit: cover; }
+.photos img + img { margin-left: 12px; }
 .terms { font-size: 12px; line-height: 18px; }
-footer { margin-top: 26px; padding: 14px 16px; border: 1px solid #e0e3eb; border-radius: 8px; }
+
+.page + .page { page-break-before: always; }
+.running-header { display: flex; justify-content: space-between; margin-bottom: 16px; font-size: 11px; }
 `;

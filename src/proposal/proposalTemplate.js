@@ -1,4 +1,5 @@
-// A Mustache template. Only the styles and the images' data URIs are inserted unescaped.
+// A Mustache template. Only the styles, the script and the images' data URIs are inserted
+// unescaped. Each child of <main> is a block that pagination places on a page.
 export const PROPOSAL_TEMPLATE = `<!doctype html>
 <html lang="en">
 <head>
@@ -24,7 +25,7 @@ export const PROPOSAL_TEMPLATE = `<!doctype html>
   </header>
 
   <table class="facts">
-    <tr><th>Prepared for</th><th>Date</th><th>Valid until</th><th class="figure">Price</th></tr>
+    <tr><th>Prepared for</th><th>Date</th><th>Valid until</th></tr>
     <tr>
       <td>
         <strong>{{clientName}}</strong>
@@ -32,17 +33,16 @@ export const PROPOSAL_TEMPLATE = `<!doctype html>
       </td>
       <td>{{date}}</td>
       <td>{{validUntil}}</td>
-      <td class="figure"><strong class="total">{{total}}</strong></td>
     </tr>
   </table>
 
   <h1>{{title}}</h1>
-  {{#scopeParagraphs.length}}
+  {{#scopeParagraphs}}
   <section>
-    <h2>Scope of work</h2>
-    {{#scopeParagraphs}}<p class="text">{{.}}</p>{{/scopeParagraphs}}
+    {{#isFirst}}<h2>Scope of work</h2>{{/isFirst}}
+    <p class="text">{{value}}</p>
   </section>
-  {{/scopeParagraphs.length}}
+  {{/scopeParagraphs}}
 
   <table class="items">
     <thead>
@@ -50,7 +50,7 @@ export const PROPOSAL_TEMPLATE = `<!doctype html>
     </thead>
     <tbody>
       {{#lineItems}}
-      <tr{{#isShort}} class="unbroken"{{/isShort}}>
+      <tr>
         <td class="text">{{description}}</td>
         <td class="figure">{{quantity}}</td>
         <td class="figure">{{unitPrice}}</td>
@@ -59,34 +59,32 @@ export const PROPOSAL_TEMPLATE = `<!doctype html>
       {{/lineItems}}
     </tbody>
   </table>
-  <div class="unbroken">
-    <table class="totals">
-      {{#totalRows}}<tr><th>{{label}}</th><td class="figure">{{amount}}</td></tr>{{/totalRows}}
-    </table>
-  </div>
+  <table class="totals">
+    {{#totalRows}}<tr><th>{{label}}</th><td class="figure">{{amount}}</td></tr>{{/totalRows}}
+  </table>
 
-  {{#photoRows.length}}
+  {{#photoRows}}
   <section>
-    {{#photoRows}}
-    <div class="photo-row unbroken">
-      {{#isFirst}}<h2>Photos</h2>{{/isFirst}}
-      {{#dataUris}}<img src="{{{.}}}" alt="Job site">{{/dataUris}}
-    </div>
-    {{/photoRows}}
+    {{#isFirst}}<h2>Photos</h2>{{/isFirst}}
+    <div class="photos">{{#value}}<img src="{{{.}}}" alt="Job site">{{/value}}</div>
   </section>
-  {{/photoRows.length}}
+  {{/photoRows}}
 
-  {{#termsParagraphs.length}}
+  {{#termsParagraphs}}
   <section class="terms">
-    <h2>Terms</h2>
-    {{#termsParagraphs}}<p class="text">{{.}}</p>{{/termsParagraphs}}
+    {{#isFirst}}<h2>Terms</h2>{{/isFirst}}
+    <p class="text">{{value}}</p>
   </section>
-  {{/termsParagraphs.length}}
-
-  <footer class="unbroken">
-    <strong>Ready to go ahead?</strong>
-    Accept online with the link we send you, or call {{businessPhone}} with any questions.
-  </footer>
+  {{/termsParagraphs}}
 </main>
+{{#paginationScript}}
+<template>
+  <div class="running-header muted">
+    <span>{{businessName}} · Proposal {{reference}}</span>
+    <span class="page-number figure"></span>
+  </div>
+</template>
+<script>{{{.}}}</script>
+{{/paginationScript}}
 </body>
 </html>`;

@@ -6,13 +6,12 @@ import {
   calculateTotals,
   listTotalRows,
 } from '../domain/totals';
+import { PAGINATION_SCRIPT } from './paginationScript';
 import { PROPOSAL_STYLES } from './proposalStyles';
 import { PROPOSAL_TEMPLATE } from './proposalTemplate';
 
 const FEE_DISCLOSURE = 'A fee applies if you pay by credit card.';
 const PHOTOS_PER_ROW = 3;
-// A longer description may cross a page break instead of leaving a gap before it.
-const MAX_UNBROKEN_DESCRIPTION_LENGTH = 400;
 const MAX_FILE_NAME_LENGTH = 60;
 
 function splitParagraphs(text) {
@@ -24,19 +23,19 @@ function splitParagraphs(text) {
 
 function groupPhotoRows(dataUris) {
   const rowCount = Math.ceil(dataUris.length / PHOTOS_PER_ROW);
-  return Array.from({ length: rowCount }, (_, index) => ({
-    isFirst: index === 0,
-    dataUris: dataUris.slice(
-      index * PHOTOS_PER_ROW,
-      (index + 1) * PHOTOS_PER_ROW,
-    ),
-  }));
+  return Array.from({ length: rowCount }, (_, index) =>
+    dataUris.slice(index * PHOTOS_PER_ROW, (index + 1) * PHOTOS_PER_ROW),
+  );
+}
+
+/** The first block of a section holds its heading, so that the two share a page. */
+function createSectionBlocks(values) {
+  return values.map((value, index) => ({ value, isFirst: index === 0 }));
 }
 
 function createLineItemView(lineItem) {
   return {
     description: lineItem.description,
-    isShort: lineItem.description.length <= MAX_UNBROKEN_DESCRIPTION_LENGTH,
     quantity: formatQuantity(lineItem.qty, lineItem.unit),
     unitPrice: formatMoney(lineItem.unitPrice),
     lineTotal: formatMoney(calculateLineTotal(lineItem)),
@@ -54,20 +53,17 @@ function createLineItemView(lineItem) {
  * @param {string} proposal.date The calendar date of issue.
  * @param {string | null} proposal.logoDataUri
  * @param {string[]} proposal.photoDataUris
+ * @param {{isPaginated?: boolean}} [options] True for the PDF; the preview runs no script.
  * @returns {string}
  */
-export function renderProposalHtml({
-  business,
-  client,
-  estimate,
-  lineItems,
-  date,
-  logoDataUri,
-  photoDataUris,
-}) {
+export function renderProposalHtml(
+  { business, client, estimate, lineItems, date, logoDataUri, photoDataUris },
+  { isPaginated = false } = {},
+) {
   const totals = calculateTotals(lineItems, estimate);
   return Mustache.render(PROPOSAL_TEMPLATE, {
     styles: PROPOSAL_STYLES,
+    paginationScript: isPaginated && PAGINATION_SCRIPT,
     documentTitle: `Proposal from ${business.name}`,
     logoDataUri,
     businessName: business.name,
@@ -84,15 +80,14 @@ export function renderProposalHtml({
     date: formatLongDate(date),
     validUntil: formatLongDate(estimate.validUntil),
     title: estimate.title,
-    total: formatMoney(totals.total),
-    scopeParagraphs: splitParagraphs(estimate.scopeText),
+    scopeParagraphs: createSectionBlocks(splitParagraphs(estimate.scopeText)),
     lineItems: lineItems.map(createLineItemView),
     totalRows: listTotalRows(totals, estimate.taxRatePct),
-    photoRows: groupPhotoRows(photoDataUris),
-    termsParagraphs: [
+    photoRows: createSectionBlocks(groupPhotoRows(photoDataUris)),
+    termsParagraphs: createSectionBlocks([
       ...splitParagraphs(business.termsText),
       ...(business.feePayer === 'client' ? [FEE_DISCLOSURE] : []),
-    ],
+    ]),
   });
 }
 
