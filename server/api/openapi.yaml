@@ -5,6 +5,9 @@ info:
   description: |
     The API of the phone app. Amounts are JSON numbers in US dollars. The client's
     pages (`/p/…`) and the processor's webhook are not part of this contract.
+
+    An operation needs a member of a business, unless its `x-access` is `user` (anyone
+    signed in) or `owner`, or its `security` is empty.
 security:
   - bearerAuth: []
 
@@ -53,6 +56,7 @@ paths:
   /me:
     get:
       operationId: getAccount
+      x-access: user
       summary: The signed-in user and the server's capabilities. Works before Business Setup.
       responses:
         '200':
@@ -65,6 +69,7 @@ paths:
   /me/deletion:
     post:
       operationId: deleteAccount
+      x-access: user
       summary: Deletes the account. An owner's deletion removes the business and requires its name.
       requestBody:
         required: true
@@ -78,6 +83,7 @@ paths:
   /business:
     post:
       operationId: createBusiness
+      x-access: user
       summary: Creates a business owned by the signed-in user. The session token stays valid.
       requestBody:
         required: true
@@ -91,6 +97,7 @@ paths:
   /business/fee-policy:
     put:
       operationId: updateFeePolicy
+      x-access: owner
       summary: Sets who covers the credit card fee by default. Owner only.
       requestBody:
         required: true
@@ -110,6 +117,7 @@ paths:
         default: { $ref: '#/components/responses/Failure' }
     put:
       operationId: uploadLogo
+      x-access: owner
       summary: Replaces the logo with a JPEG or PNG. Owner only.
       requestBody: { $ref: '#/components/requestBodies/FileUpload' }
       responses:
@@ -117,6 +125,7 @@ paths:
         default: { $ref: '#/components/responses/Failure' }
     delete:
       operationId: deleteLogo
+      x-access: owner
       summary: Removes the logo. Owner only.
       responses:
         '200': { $ref: '#/components/responses/BusinessResult' }
@@ -125,6 +134,7 @@ paths:
   /business/payout-onboarding:
     post:
       operationId: startPayoutOnboarding
+      x-access: owner
       summary: Creates a single-use link to the processor's onboarding. Owner only.
       responses:
         '200':
@@ -145,6 +155,7 @@ paths:
   /invitations:
     get:
       operationId: listInvitations
+      x-access: user
       summary: The invitations addressed to the signed-in user.
       responses:
         '200':
@@ -157,6 +168,7 @@ paths:
         default: { $ref: '#/components/responses/Failure' }
     post:
       operationId: createInvitation
+      x-access: owner
       summary: Invites an e-mail address to the business. Owner only.
       requestBody:
         required: true
@@ -175,6 +187,7 @@ paths:
     parameters: [{ $ref: '#/components/parameters/RecordId' }]
     delete:
       operationId: deleteInvitation
+      x-access: owner
       summary: Withdraws an invitation. Owner only.
       responses:
         '204': { description: Withdrawn. }
@@ -184,6 +197,7 @@ paths:
     parameters: [{ $ref: '#/components/parameters/RecordId' }]
     post:
       operationId: acceptInvitation
+      x-access: user
       summary: Joins the inviting business as a member.
       responses:
         '200': { $ref: '#/components/responses/BusinessResult' }
@@ -193,6 +207,7 @@ paths:
     parameters: [{ $ref: '#/components/parameters/RecordId' }]
     delete:
       operationId: removeMember
+      x-access: owner
       summary: Removes a member, who loses access at once. Owner only.
       responses:
         '204': { description: Removed. }
@@ -664,6 +679,8 @@ components:
 
     Error:
       type: object
+      x-go-type: apperror.Error
+      x-go-type-import: { path: chalkline/server/internal/apperror }
       additionalProperties: false
       required: [code, message]
       properties:
