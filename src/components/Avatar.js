@@ -1,0 +1,45 @@
+import { Image, StyleSheet } from 'react-native';
+import { useColors } from '../theme';
+import { Circle } from './Circle';
+import { Text } from './Text';
+
+/** Returns the first letter or digit of the first two words of `name` that have one. */
+export function getInitials(name) {
+  return name
+    .split(/\s+/)
+    .flatMap(word => word.match(/[\p{L}\p{N}]/u) ?? [])
+    .slice(0, 2)
+    .join('')
+    .toUpperCase();
+}
+
+/**
+ * A person's initials, or a business's logo or monogram. Decorative.
+ * @param {{name: string, source?: import('react-native').ImageSourcePropType, size?: number, isBusiness?: boolean}} props
+ */
+export function Avatar({ name, source, size = 40, isBusiness = false, style }) {
+  const colors = useColors();
+  const businessFill = source ? colors.logoBackground : colors.monogram;
+  return (
+    <Circle
+      aria-hidden
+      size={size}
+      style={[isBusiness && { backgroundColor: businessFill }, style]}
+    >
+      {source ? (
+        <Image source={source} resizeMode="contain" style={styles.image} />
+      ) : (
+        <Text
+          variant="button"
+          color={isBusiness ? 'onHeader' : 'primary'}
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.35, lineHeight: size * 0.5 }}
+        >
+          {getInitials(name)}
+        </Text>
+      )}
+    </Circle>
+  );
+}
+
+const styles = StyleSheet.create({ image: { width: '78%', height: '78%' } });

@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, radii, spacing } from '../theme';
+import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+
+// FlashList's default keeps the first visible row in place, which hides rows that a filter adds above it.
+const NO_SCROLL_ANCHOR = { disabled: true };
+
+const getRecordId = record => record.id;
+
+/**
+ * A virtualized list drawn as one card, for a Screen with `isScrollable={false}`.
+ * Other props go to the FlashList.
+ * @param {object} props
+ * @param {Array<{id: string}>} props.data
+ * @param {(item: *, index: number) => import('react').ReactNode} props.renderRow keep it stable, so that unchanged rows are skipped
+ * @param {import('react').ReactNode} [props.header] scrolls with the rows
+ * @param {import('react').ReactElement} [props.emptyState]
+ * @param {boolean} [props.hasFloatingButton]
+ */
+export function CardList({
+  data,
+  renderRow,
+  header,
+  emptyState,
+  hasFloatingButton = false,
+  ...listProps
+}) {
+  const styles = useStyles();
+  const paddingBottom =
+    useSafeAreaInsets().bottom +
+    (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : spacing.gutter);
+  const lastItem = data[data.length - 1];
+
+  const renderItem = useCallback(
+    ({ item, index }) => (
+      <View
+        style={[
+          styles.row,
+          index === 0 && styles.firstRow,
+          item === lastItem && styles.lastRow,
+        ]}
+      >
+        {renderRow(item, index)}
+      </View>
+    ),
+    [lastItem, renderRow, styles],
+  );
+
+  return (
+    <FlashList
+      data={data}
+      renderItem={renderItem}
+      keyExtractor={getRecordId}
+      ListHeaderComponent={
+        header ? <View style={styles.header}>{header}</View> : null
+      }
+      ListEmptyComponent={emptyState}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+      {...listProps}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.gap },
+  header: { gap: spacing.sm, paddingBottom: spacing.sm },
+  row: {
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastRow: {
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+}));

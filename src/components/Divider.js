@@ -1,0 +1,10 @@
+import { View } from 'react-native';
+import { makeStyles } from '../theme';
+
+export function Divider({ style }) {
+  return <View style={[useStyles().divider, style]} />;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  divider: { height: 1, backgroundColor: colors.border },
+}));

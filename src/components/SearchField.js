@@ -1,0 +1,76 @@
+import { TextInput, View } from 'react-native';
+import {
+  fonts,
+  makeStyles,
+  radii,
+  sizes,
+  spacing,
+  typography,
+  useColors,
+} from '../theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+/** @param {{placeholder: string, value: string, onChangeText: (text: string) => void}} props `placeholder` is also the accessible name */
+export function SearchField({
+  placeholder,
+  value,
+  onChangeText,
+  ...inputProps
+}) {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View style={styles.pill}>
+      <Icon name="magnify" color="textMuted" />
+      <TextInput
+        role="searchbox"
+        aria-label={placeholder}
+        placeholder={placeholder}
+        placeholderTextColor={colors.textMuted}
+        value={value}
+        onChangeText={onChangeText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxFontSizeMultiplier={1.5}
+        style={styles.input}
+        {...inputProps}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          label="Clear search"
+          size={20}
+          color="textMuted"
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: 14,
+    paddingRight: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    padding: 0,
+    fontFamily: fonts.regular,
+    fontSize: typography.input.fontSize,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

@@ -1,0 +1,147 @@
+import { useEffect, useRef, useState } from 'react';
+import { Modal, View } from 'react-native';
+import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { makeStyles, radii, spacing, useColors } from '../theme';
+import {
+  CLOSE_ANIMATION_MS,
+  markSheetClosing,
+  runAfterSheetCloses,
+} from './sheetTransition';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+const CLOSE_ANIMATION = { duration: CLOSE_ANIMATION_MS };
+const BACKDROP_PROPS = { role: 'button', 'aria-label': 'Dismiss' };
+
+/**
+ * A bottom sheet with a scrolling body. To replace one sheet with another, hide the first and
+ * show the second in the same handler. To stack them, render the second among the first's children.
+ * @param {object} props
+ * @param {boolean} props.isVisible
+ * @param {() => void} props.onClose called on Back, a swipe or a backdrop press; must clear `isVisible`
+ * @param {string} props.title
+ * @param {string} [props.message]
+ * @param {import('react').ReactNode} [props.footer] pinned under the body
+ */
+export function Sheet({ isVisible, onClose, ...contentProps }) {
+  const [isPresented, setIsPresented] = useState(false);
+  // Callers clear their data on close; the last content stays on screen while the sheet slides out.
+  const lastContentProps = useRef(contentProps);
+  if (isVisible) {
+    lastContentProps.current = contentProps;
+  }
+
+  useEffect(() => {
+    if (!isVisible) {
+      const timer = setTimeout(() => setIsPresented(false), CLOSE_ANIMATION_MS);
+      return () => clearTimeout(timer);
+    }
+    const cancelPresentation = runAfterSheetCloses(() => setIsPresented(true));
+    return () => {
+      cancelPresentation();
+      markSheetClosing();
+    };
+  }, [isVisible]);
+
+  if (!isPresented) {
+    return null;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={lastContentProps.current.title}
+      onRequestClose={onClose}
+    >
+      <SheetPanel
+        isOpen={isVisible}
+        onDismiss={onClose}
+        {...lastContentProps.current}
+      />
+    </Modal>
+  );
+}
+
+function SheetPanel({ isOpen, onDismiss, title, message, footer, children }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const sheetRef = useRef(null);
+
+  useEffect(() => {
+    if (isOpen) {
+      sheetRef.current.show();
+    } else {
+      sheetRef.current.hide();
+    }
+  }, [isOpen]);
+
+  // Returning false leaves the decision to the caller's `isVisible`.
+  function requestClose() {
+    onDismiss();
+    return false;
+  }
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <ActionSheet
+        ref={sheetRef}
+        isModal={false}
+        gestureEnabled
+        disableElevation
+        closeAnimationConfig={CLOSE_ANIMATION}
+        overlayColor={colors.scrim}
+        defaultOverlayOpacity={0.55}
+        backdropProps={BACKDROP_PROPS}
+        containerStyle={styles.panel}
+        indicatorStyle={styles.handle}
+        onRequestClose={requestClose}
+      >
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroll}
+        >
+          <View onAccessibilityEscape={onDismiss} style={styles.body}>
+            <Column gap={spacing.xs}>
+              <Text role="heading" variant="heading" style={styles.title}>
+                {title}
+              </Text>
+              {message ? <Text color="textMuted">{message}</Text> : null}
+            </Column>
+            {children}
+          </View>
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </ActionSheet>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  root: { flex: 1 },
+  panel: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    backgroundColor: colors.fieldBorder,
+  },
+  scroll: { flexShrink: 1 },
+  body: {
+    gap: spacing.gutter,
+    padding: spacing.gutter,
+    paddingTop: spacing.gap,
+  },
+  title: { fontSize: 20, lineHeight: 26 },
+  footer: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.gap,
+  },
+}));

@@ -1,0 +1,40 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { typography, useColors } from '../theme';
+
+const LARGE_VARIANT_MAX_SCALE = { amount: 1.3, metric: 1.5 };
+
+/**
+ * Accepts every prop of React Native's Text.
+ * @param {object} props
+ * @param {keyof typeof typography} [props.variant]
+ * @param {string} [props.color] color token; captions default to `textMuted`
+ * @param {'left'|'center'|'right'} [props.align]
+ * @param {boolean} [props.isTabular] equal-width digits, for amounts in columns
+ */
+export function Text({
+  variant = 'body',
+  color = variant === 'caption' ? 'textMuted' : 'text',
+  align,
+  isTabular = false,
+  style,
+  ...textProps
+}) {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={LARGE_VARIANT_MAX_SCALE[variant] ?? 2}
+      style={[
+        styles[variant],
+        isTabular && styles.tabular,
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  tabular: { fontVariant: ['tabular-nums'] },
+});
