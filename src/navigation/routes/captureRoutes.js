@@ -1,0 +1,2 @@
+/** Screens by route name: new estimate, capture and generation. */
+export const captureRoutes = {};

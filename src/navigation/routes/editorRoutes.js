@@ -1,0 +1,2 @@
+/** Screens by route name: the estimate editor and the price list. */
+export const editorRoutes = {};
