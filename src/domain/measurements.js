@@ -72,7 +72,8 @@ export function filterMeasurementsByUnit(measurements, unit) {
   );
 }
 
-function getUnitFactor(unit) {
+/** The square feet in one `unit` of area, and 1 for any other `unit`. */
+export function getUnitFactor(unit) {
   return SQFT_PER_AREA_UNIT[unit] ?? 1;
 }
 

@@ -99,7 +99,8 @@ export function deriveRoom({ walls, openings }) {
   }
   const corners = listCorners(walls);
   const { length, width } = findBoundingRectangle(corners, walls);
-  if (width < MIN_SIDE_METERS) {
+  const height = getMedianHeight(walls);
+  if (Math.min(width, height) < MIN_SIDE_METERS) {
     return null;
   }
   const outlineArea = calculatePolygonArea(corners);
@@ -110,7 +111,7 @@ export function deriveRoom({ walls, openings }) {
   return {
     lengthFt: toFeetAtNearestInch(length),
     widthFt: toFeetAtNearestInch(width),
-    heightFt: toFeetAtNearestInch(getMedianHeight(walls)),
+    heightFt: toFeetAtNearestInch(height),
     openings: openings.length,
     outlineAreaSqft: isOverstated
       ? Math.round(outlineArea / SQUARE_METERS_PER_SQFT)
