@@ -1,6 +1,7 @@
 package model
 
 import (
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -35,6 +36,18 @@ const (
 	FundingDebitCard  FundingMethod = "debit_card"
 	FundingBankDebit  FundingMethod = "bank_debit"
 )
+
+// GetLabel returns the method's name for use inside a sentence.
+func (m FundingMethod) GetLabel() string {
+	switch m {
+	case FundingCreditCard:
+		return "credit card"
+	case FundingDebitCard:
+		return "debit card"
+	default:
+		return "bank debit"
+	}
+}
 
 // PaymentStatus is the state of a payment request.
 type PaymentStatus string
@@ -88,3 +101,24 @@ type PaymentRequest struct {
 	FeeRates
 	SyncStamp
 }
+
+// AllowsMethod reports whether the client may pay by method.
+func (r *PaymentRequest) AllowsMethod(method PaymentMethod) bool {
+	return slices.Contains(r.Methods, method)
+}
+
+// GetLabel returns the client's name for the request: "Deposit", "Balance" or "Payment".
+func (r *PaymentRequest) GetLabel() string {
+	switch {
+	case r.AmountKind == AmountDeposit:
+		return "Deposit"
+	case r.IsBalance:
+		return "Balance"
+	default:
+		return "Payment"
+	}
+}
+
+// GetClientFee returns the part of ClientCharge above BaseAmount: before payment, what a
+// credit card would add, and afterwards what was added.
+func (r *PaymentRequest) GetClientFee() decimal.Decimal { return r.ClientCharge.Sub(r.BaseAmount) }
