@@ -130,7 +130,14 @@ module.exports = [
     },
   },
   {
-    files: ['dev/**', 'e2e/**', 'scripts/**', 'jest.setup.js', ...TEST_FILES],
+    files: [
+      '*.mjs',
+      'dev/**',
+      'e2e/**',
+      'scripts/**',
+      'jest.setup.js',
+      ...TEST_FILES,
+    ],
     languageOptions: declareGlobals([
       'Buffer',
       'Request',
