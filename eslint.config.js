@@ -139,6 +139,7 @@ module.exports = [
       ...TEST_FILES,
     ],
     languageOptions: declareGlobals([
+      'AbortSignal',
       'Buffer',
       'Request',
       'Response',

@@ -58,7 +58,10 @@ export default defineConfig(({ mode }) => {
       minify: false,
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
-      rolldownOptions: { moduleTypes },
+      rolldownOptions: {
+        moduleTypes,
+        checks: { moduleLevelDirective: false, bundlerTimings: false },
+      },
     },
   };
 });

@@ -7,7 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover"
     />
     <title>Chalkline</title>
-    <link rel="icon" href="../../assets/icon.svg" />
+    <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

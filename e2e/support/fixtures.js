@@ -6,8 +6,10 @@ import { createInbox } from './inbox';
 import { createPhone } from './phone';
 import { captureScreen } from './screenshots';
 
-// The browser logs every 4xx response and dropped connection, which the app handles itself.
-const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
+// The browser logs each 4xx response and dropped connection, which the app handles itself, and
+// react-native-web logs each subscription to Android's Back button.
+const EXPECTED_LOG =
+  /^(Failed to load resource|WebSocket connection to|BackHandler is not supported)/;
 
 export const test = base.extend({
   /** Fields for the `business` fixture: `test.use({businessFields: {feePayer: 'client'}})`. */
@@ -22,7 +24,10 @@ export const test = base.extend({
           errors.push(event.error().stack),
         );
         watchedContext.on('console', message => {
-          if (message.type() === 'error' && !NETWORK_LOG.test(message.text())) {
+          if (
+            message.type() === 'error' &&
+            !EXPECTED_LOG.test(message.text())
+          ) {
             errors.push(message.text());
           }
         });
