@@ -1,0 +1,79 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { isAwaitingDecision, summarizeEstimates } from '../domain/statuses';
+import { compareTimestamps, createGroupsSelector } from './selectorHelpers';
+
+/** Also the number of reminders that the phone schedules. */
+const MAX_FOLLOW_UP_COUNT = 50;
+
+const selectRequestGroups = createGroupsSelector(
+  'paymentRequest',
+  'estimateId',
+  () => 0,
+);
+
+/** `[[tile, cents]]` for the tiles that count the estimate. Computed again only when it changes. */
+const listTileAmounts = weakMapMemoize((estimate, paymentRequests) =>
+  Object.entries(
+    summarizeEstimates([estimate], { [estimate.id]: paymentRequests }),
+  )
+    .filter(([, { count }]) => count > 0)
+    .map(([tile, { amount }]) => [tile, Math.round(amount * 100)]),
+);
+
+function sumTiles(estimates, requestGroups) {
+  const tiles = summarizeEstimates([], {});
+  estimates.forEach(estimate =>
+    listTileAmounts(estimate, requestGroups[estimate.id]).forEach(
+      ([tile, cents]) => {
+        tiles[tile].count += 1;
+        tiles[tile].amount += cents;
+      },
+    ),
+  );
+  Object.values(tiles).forEach(tile => {
+    tile.amount /= 100;
+  });
+  return tiles;
+}
+
+function listFollowUps(estimates, clients) {
+  return estimates
+    .filter(
+      estimate =>
+        estimate.nextFollowUpAt &&
+        isAwaitingDecision(estimate) &&
+        clients[estimate.clientId],
+    )
+    .sort(compareTimestamps('nextFollowUpAt'))
+    .slice(0, MAX_FOLLOW_UP_COUNT)
+    .map(estimate => ({ estimate, client: clients[estimate.clientId] }));
+}
+
+/** Incomplete until the lists have loaded. */
+export const selectCurrentHomeSummary = createSelector(
+  [
+    state => state.records.estimate,
+    state => state.records.client,
+    selectRequestGroups,
+  ],
+  (estimateTable, clients, requestGroups) => {
+    const estimates = Object.values(estimateTable);
+    return {
+      ...sumTiles(estimates, requestGroups),
+      hasClients: Object.keys(clients).length > 0,
+      followUps: listFollowUps(estimates, clients),
+    };
+  },
+);
+
+/**
+ * Until the lists have loaded, this is the summary that the last launch cached, so that a cold
+ * start takes the same time however many estimates the business has.
+ *
+ * @returns {null | ReturnType<typeof summarizeEstimates> & {hasClients: boolean,
+ *   followUps: {estimate: object, client: object}[]}} `followUps` are the earliest, due or not.
+ */
+export const selectHomeSummary = state =>
+  state.sync.areListsLoaded
+    ? selectCurrentHomeSummary(state)
+    : state.sync.cachedHomeSummary;

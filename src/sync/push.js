@@ -1,0 +1,101 @@
+import { CodedError, isRejection } from '../api/CodedError';
+import { isPushable } from './changes';
+import { applyPushResult, isRetryableResult } from './pushResults';
+
+const MAX_BATCH_COUNT = 500;
+// A character is at most 3 bytes of UTF-8, so a batch stays under the 2 MB body limit.
+const MAX_BATCH_LENGTH = 600_000;
+
+function toWireChange({ changeId, entity, id, operation, fields, baseFields }) {
+  return {
+    changeId,
+    entity,
+    id,
+    operation,
+    fields,
+    baseFields: operation === 'create' ? {} : baseFields,
+  };
+}
+
+function selectBatch(changes, maxCount) {
+  let length = 0;
+  return changes.slice(0, maxCount).filter((change, index) => {
+    length += JSON.stringify(toWireChange(change)).length;
+    return index === 0 || length <= MAX_BATCH_LENGTH;
+  });
+}
+
+/** Commits the `sent` state before the request, so that it also holds after a crash. */
+async function startBatch(replica, maxCount) {
+  let batch, hasMore;
+  await replica.commit(({ changes }) => {
+    const pushableChanges = changes.filter(isPushable);
+    batch = selectBatch(pushableChanges, maxCount);
+    hasMore = batch.length < pushableChanges.length;
+    const queuedChanges = new Set(batch.filter(c => c.state === 'queued'));
+    return {
+      changes: changes.map(change =>
+        queuedChanges.has(change) ? { ...change, state: 'sent' } : change,
+      ),
+    };
+  });
+  return { batch, hasMore };
+}
+
+function saveResult(replica, pushResult) {
+  return replica.commit(({ changes }) =>
+    applyPushResult({ changes, overwrites: replica.overwrites }, pushResult),
+  );
+}
+
+async function sendBatch(replica, api, batch) {
+  const pushResult = await api.pushChanges({
+    businessId: replica.businessId,
+    changes: batch.map(toWireChange),
+  });
+  await saveResult(replica, pushResult);
+  const retryableResult = pushResult.results.find(isRetryableResult);
+  if (retryableResult) {
+    throw new CodedError(
+      'service_unavailable',
+      `change ${retryableResult.changeId} answered ${retryableResult.statusCode}`,
+    );
+  }
+}
+
+/**
+ * Sends the waiting changes in order. Rejects, leaving them queued, on a failure that may pass.
+ *
+ * @param {import('./Replica').Replica} replica
+ * @param {import('../api/createApi').Api} api
+ */
+export async function pushChanges(replica, api) {
+  let maxCount = MAX_BATCH_COUNT;
+  while (replica.view.changes.some(isPushable)) {
+    const { batch, hasMore } = await startBatch(replica, maxCount);
+    if (batch.length === 0) {
+      return;
+    }
+    try {
+      await replica.trackRequest(batch, () => sendBatch(replica, api, batch));
+      if (!hasMore) {
+        return;
+      }
+    } catch (error) {
+      if (!isRejection(error)) {
+        throw error;
+      }
+      // The whole request was refused: halve the batch until the cause stands alone.
+      maxCount = Math.ceil(batch.length / 2);
+      if (batch.length === 1) {
+        const { changeId } = batch[0];
+        const { statusCode } = error;
+        await saveResult(replica, {
+          results: [{ changeId, statusCode, error, overwrittenFields: [] }],
+          cursor: replica.checkpoint.cursor,
+        });
+        maxCount = MAX_BATCH_COUNT;
+      }
+    }
+  }
+}

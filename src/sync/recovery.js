@@ -1,0 +1,104 @@
+// What the user can do about a failure or an overwritten field.
+import { requeueChange } from './changes';
+import {
+  copyCapture,
+  copyEstimate,
+  copyRecord,
+  listLocalChildren,
+} from './copies';
+import { applyEdits } from './edits';
+import { isPartOfFailure, listFailures, removeFailure } from './failures';
+
+/** Does nothing if the failure is already resolved, as after a second tap. */
+function resolveFailure(replica, failureId, buildChanges) {
+  return replica.commit(async view => {
+    const failure = listFailures(view).find(({ id }) => id === failureId);
+    return failure ? { changes: await buildChanges(view, failure) } : {};
+  });
+}
+
+export function retryFailure(replica, failureId) {
+  return resolveFailure(replica, failureId, (view, failure) =>
+    view.changes.map(change =>
+      isPartOfFailure(change, failure) ? requeueChange(change) : change,
+    ),
+  );
+}
+
+export function discardFailure(replica, failureId) {
+  return resolveFailure(replica, failureId, (view, failure) =>
+    removeFailure(view.changes, failure),
+  );
+}
+
+async function copyWholeEstimate(view, mediaFiles, estimate) {
+  const { timeZone } = view.getRecord('business', view.businessId);
+  const clientCopies = view.isDeleted('client', estimate.clientId)
+    ? [copyRecord('client', view.getLocalVersion('client', estimate.clientId))]
+    : [];
+  const [draft, ...lineItems] = copyEstimate(
+    { ...estimate, clientId: clientCopies[0]?.id ?? estimate.clientId },
+    listLocalChildren(view, 'lineItem', estimate.id),
+    timeZone,
+  );
+  const captures = await Promise.all(
+    listLocalChildren(view, 'capture', estimate.id).map(capture =>
+      copyCapture(view, mediaFiles, capture, draft.id),
+    ),
+  );
+  return [...clientCopies, draft, ...lineItems, ...captures.flat()];
+}
+
+async function copyFailedRecord(view, mediaFiles, { entity, record }) {
+  switch (entity) {
+    case 'estimate':
+      return copyWholeEstimate(view, mediaFiles, record);
+    case 'capture':
+      return copyCapture(view, mediaFiles, record, record.estimateId);
+    default:
+      return [copyRecord(entity, record)];
+  }
+}
+
+/**
+ * Keeps the user's version of a record that was sent or deleted meanwhile, as a new record.
+ *
+ * @returns {Promise<string | undefined>} The new record's id.
+ */
+export async function saveFailureAsNew(replica, mediaFiles, failureId) {
+  let newId;
+  await resolveFailure(replica, failureId, async (view, failure) => {
+    const edits = await copyFailedRecord(view, mediaFiles, failure);
+    newId = edits.find(({ entity }) => entity === failure.entity)?.id;
+    const remainingChanges = removeFailure(view.changes, failure);
+    return applyEdits(view.withChanges(remainingChanges), edits);
+  });
+  return newId;
+}
+
+/** @param {number[]} sequences Those of the overwrites to remove. */
+export function dismissOverwrites(replica, sequences) {
+  return replica.commit(() => ({
+    overwrites: replica.overwrites.filter(
+      ({ sequence }) => !sequences.includes(sequence),
+    ),
+  }));
+}
+
+/** Puts the overwritten value back, as a new change. */
+export function restoreOverwrite(replica, sequence) {
+  return replica.commit(view => {
+    const overwrite = replica.overwrites.find(
+      item => item.sequence === sequence,
+    );
+    if (!overwrite) {
+      return {};
+    }
+    const { entity, id, field, previousValue } = overwrite;
+    const fields = { [field]: previousValue };
+    return {
+      changes: applyEdits(view, [{ operation: 'update', entity, id, fields }]),
+      overwrites: replica.overwrites.filter(item => item !== overwrite),
+    };
+  });
+}
