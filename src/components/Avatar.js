@@ -1,17 +1,8 @@
 import { Image, StyleSheet } from 'react-native';
+import { getInitials } from '../domain/format';
 import { useColors } from '../theme';
 import { Circle } from './Circle';
 import { Text } from './Text';
-
-/** Returns the first letter or digit of the first two words of `name` that have one. */
-export function getInitials(name) {
-  return name
-    .split(/\s+/)
-    .flatMap(word => word.match(/[\p{L}\p{N}]/u) ?? [])
-    .slice(0, 2)
-    .join('')
-    .toUpperCase();
-}
 
 /**
  * A person's initials, or a business's logo or monogram. Decorative.

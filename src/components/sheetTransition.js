@@ -7,7 +7,7 @@ let dismissalEndTime = 0;
 
 /** Records that a sheet has started to close. */
 export function markSheetClosing() {
-  dismissalEndTime = performance.now() + DISMISSAL_MS;
+  dismissalEndTime = Date.now() + DISMISSAL_MS;
 }
 
 /**
@@ -16,7 +16,7 @@ export function markSheetClosing() {
  * @returns {() => void} cancels the call
  */
 export function runAfterSheetCloses(callback) {
-  const delayMs = Math.min(dismissalEndTime - performance.now(), DISMISSAL_MS);
+  const delayMs = Math.min(dismissalEndTime - Date.now(), DISMISSAL_MS);
   if (delayMs <= 0) {
     callback();
     return () => {};

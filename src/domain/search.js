@@ -1,30 +1,62 @@
-// Text search that ignores letter case, accents and word order.
-
-function normalizeText(text) {
+/** Lowercases `text`, drops accents and apostrophes, and turns other punctuation into spaces. */
+function normalizeSearchText(text) {
   return text
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(/[^\p{L}\p{N}]+/gu, ' ');
 }
 
 /**
- * Indexes `records` once, so that each query only compares strings.
+ * Creates a function that returns a record's searchable text. The text is cached by the
+ * record's identity, so a keystroke normalizes only the query.
+ *
+ * @template T
+ * @param {(record: T) => Array<string | number | null | undefined>} getValues
+ * @returns {(record: T | undefined) => string}
+ */
+export function createSearchTextGetter(getValues) {
+  const textsByRecord = new WeakMap();
+  return record => {
+    if (!record) {
+      return '';
+    }
+    if (!textsByRecord.has(record)) {
+      textsByRecord.set(
+        record,
+        normalizeSearchText(getValues(record).join(' ')),
+      );
+    }
+    return textsByRecord.get(record);
+  };
+}
+
+/**
+ * Returns the records whose search text contains every word of `query`, in any order.
  *
  * @template T
  * @param {T[]} records
- * @param {(record: T) => string} getText
- * @returns {(query: string) => T[]} The records whose text contains every word of `query`.
+ * @param {string} query
+ * @param {(record: T) => string} getSearchText
+ * @returns {T[]}
  */
-export function createSearch(records, getText) {
-  let texts;
-  return query => {
-    const words = normalizeText(query).split(/\s+/).filter(Boolean);
-    if (words.length === 0) {
-      return records;
-    }
-    texts ??= records.map(record => normalizeText(getText(record)));
-    return records.filter((record, index) =>
-      words.every(word => texts[index].includes(word)),
-    );
-  };
+export function searchRecords(records, query, getSearchText) {
+  const words = normalizeSearchText(query).split(' ').filter(Boolean);
+  if (words.length === 0) {
+    return records;
+  }
+  return records.filter(record => {
+    const text = getSearchText(record);
+    return words.every(word => text.includes(word));
+  });
 }
+
+/** Includes the phone number's bare digits, so that it matches however it is typed. */
+export const getClientSearchText = createSearchTextGetter(
+  ({ name, email, phone, jobAddress }) => [
+    name,
+    email,
+    phone?.replace(/\D/g, ''),
+    jobAddress,
+  ],
+);

@@ -1,0 +1,39 @@
+import { useEffect } from 'react';
+import { useSelector } from 'react-redux';
+import { createReminder } from '../../domain/followUps';
+import { useDevice } from '../../store/deviceContext';
+import { selectHomeSummary } from '../../store/home';
+import { selectSessionStatus } from '../../store/session';
+
+// Serialized, so that only a change to a reminder reschedules. Null while they are not known yet.
+function selectRemindersJson(state) {
+  const status = selectSessionStatus(state);
+  if (status === 'signedOut' || status === 'needsBusiness') {
+    return '[]';
+  }
+  const followUps = status === 'ready' && selectHomeSummary(state)?.followUps;
+  return followUps ? JSON.stringify(followUps.map(createReminder)) : null;
+}
+
+/** Keeps the phone's scheduled notifications equal to the follow-ups in the store. */
+export function useReminderSchedule() {
+  const { lifecycle, notifications } = useDevice();
+  const remindersJson = useSelector(selectRemindersJson);
+
+  useEffect(() => {
+    if (remindersJson === null) {
+      return undefined;
+    }
+    function scheduleReminders() {
+      notifications.replaceScheduled(JSON.parse(remindersJson)).catch(error => {
+        console.warn(
+          'replaceScheduled failed; retrying on the next lifecycle event',
+          error,
+        );
+      });
+    }
+    scheduleReminders();
+    // Scheduling has no effect without the permission, which may have been granted since.
+    return lifecycle.subscribe(scheduleReminders);
+  }, [lifecycle, notifications, remindersJson]);
+}

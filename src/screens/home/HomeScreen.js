@@ -1,0 +1,63 @@
+import { useSelector } from 'react-redux';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { SkeletonRows } from '../../components/Skeleton';
+import { Row } from '../../components/Stack';
+import { Tile } from '../../components/Tile';
+import { selectHomeSummary } from '../../store/home';
+import { FollowUpList } from '../followUps/FollowUpList';
+import { SyncBanner } from '../sync/SyncBanner';
+import { CountCards } from './CountCards';
+import { HomeHeader } from './HomeHeader';
+import { useCurrentTime } from './useCurrentTime';
+
+const SHORTCUTS = [
+  { routeName: 'Estimates', label: 'Estimates', icon: 'file-document-outline' },
+  { routeName: 'Clients', label: 'Clients', icon: 'account-multiple-outline' },
+  { routeName: 'PriceList', label: 'Price list', icon: 'tag-outline' },
+];
+
+/** Reads only the cached summary, so it shows before the lists have loaded. */
+export function HomeScreen({ navigation }) {
+  const summary = useSelector(selectHomeSummary);
+  const now = useCurrentTime();
+  return (
+    <Screen header={<HomeHeader now={now} />}>
+      <SyncBanner />
+      {summary ? (
+        <CountCards
+          summary={summary}
+          onSelect={filter => navigation.navigate('Estimates', { filter })}
+        />
+      ) : (
+        <SkeletonRows rowCount={4} />
+      )}
+      {summary?.hasClients === false && (
+        <EmptyState
+          icon="account-plus-outline"
+          title="Your first job starts here"
+          message="Add a client, walk the job, and send a proposal before you leave."
+          action={{
+            label: 'Add your first client',
+            onPress: () => navigation.navigate('ClientForm'),
+          }}
+        />
+      )}
+      {summary?.hasClients && (
+        <>
+          <FollowUpList followUps={summary.followUps} now={now} />
+          <Row gap={10} align="stretch">
+            {SHORTCUTS.map(({ routeName, label, icon }) => (
+              <Tile
+                key={routeName}
+                icon={icon}
+                label={label}
+                onPress={() => navigation.navigate(routeName)}
+              />
+            ))}
+          </Row>
+        </>
+      )}
+    </Screen>
+  );
+}

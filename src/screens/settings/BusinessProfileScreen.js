@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { FieldError } from '../../components/FieldError';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { showToast } from '../../components/Toast';
+import { useAsyncAction } from '../../components/useAsyncAction';
+import {
+  deleteLogo,
+  selectBusiness,
+  updateBusiness,
+  uploadLogo,
+} from '../../store/business';
+import { describeError } from '../../store/errors';
+import { useLogoUri } from '../../store/media';
+import { selectIsOwner } from '../../store/session';
+import { useFormDraft } from '../../store/useFormDraft';
+import { spacing } from '../../theme';
+import {
+  BusinessFields,
+  getBusinessFormValues,
+  parseBusinessFormValues,
+} from './BusinessFields';
+import { LogoPicker } from './LogoPicker';
+import { useOfflineReason } from './useOfflineReason';
+
+export function BusinessProfileScreen({ navigation }) {
+  const dispatch = useDispatch();
+  const business = useSelector(selectBusiness);
+  const isOwner = useSelector(selectIsOwner);
+  const offlineReason = useOfflineReason();
+  const { uri } = useLogoUri();
+  const [original] = useState(business);
+  const form = useForm({ defaultValues: getBusinessFormValues(original) });
+  const { clearDraft } = useFormDraft('business:profile', form);
+
+  const save = useAsyncAction(async values => {
+    await dispatch(
+      updateBusiness({ fields: parseBusinessFormValues(values), original }),
+    );
+    clearDraft();
+    showToast({ message: 'Business profile saved' });
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      title="Business profile"
+      contentStyle={styles.content}
+      footer={
+        isOwner && (
+          <>
+            <FieldError message={save.error && describeError(save.error)} />
+            <Button
+              title="Save profile"
+              isLoading={save.isRunning}
+              onPress={form.handleSubmit(save.run)}
+            />
+          </>
+        )
+      }
+    >
+      {isOwner ? (
+        <LogoPicker
+          businessName={business.name}
+          uri={uri}
+          hasLogo={Boolean(business.logoPath)}
+          disabledReason={offlineReason}
+          onChange={logo => dispatch(logo ? uploadLogo(logo) : deleteLogo())}
+        />
+      ) : (
+        <Notice
+          icon="lock-outline"
+          message="Only the owner can change the business profile."
+        />
+      )}
+      <BusinessFields form={form} isReadOnly={!isOwner} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.gutter } });

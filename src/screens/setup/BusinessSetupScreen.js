@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { FieldError } from '../../components/FieldError';
+import { Screen } from '../../components/Screen';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Column } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { showToast } from '../../components/Toast';
+import { useAsyncAction } from '../../components/useAsyncAction';
+import { getDeviceTimeZone } from '../../domain/dates';
+import { describeError } from '../../store/errors';
+import { createBusiness, selectAccount } from '../../store/session';
+import { useFormDraft } from '../../store/useFormDraft';
+import { spacing } from '../../theme';
+import { FeePayerChoice } from '../feePolicy/FeePayerChoice';
+import {
+  BusinessFields,
+  getBusinessFormValues,
+  parseBusinessFormValues,
+} from '../settings/BusinessFields';
+import { LogoPicker } from '../settings/LogoPicker';
+import { useAccountMenu } from './useAccountMenu';
+
+export function BusinessSetupScreen({ navigation }) {
+  const dispatch = useDispatch();
+  const account = useSelector(selectAccount);
+  const accountMenu = useAccountMenu();
+  const [isFirstScreen] = useState(() => !navigation.canGoBack());
+  const [logo, setLogo] = useState(null);
+  const form = useForm({
+    defaultValues: { ...getBusinessFormValues(), feePayer: 'contractor' },
+  });
+  const { clearDraft } = useFormDraft('business:new', form);
+  const name = useWatch({ control: form.control, name: 'name' });
+  const { field: feePayer } = useController({
+    control: form.control,
+    name: 'feePayer',
+  });
+
+  const creation = useAsyncAction(async values => {
+    const fields = {
+      ...parseBusinessFormValues(values),
+      feePayer: values.feePayer,
+      timeZone: getDeviceTimeZone(),
+    };
+    const { logoError } = await dispatch(createBusiness({ fields, logo }));
+    clearDraft();
+    if (logoError) {
+      showToast({
+        tone: 'warning',
+        message: 'Your logo didn’t upload. Add it again in Settings.',
+      });
+    }
+  });
+
+  return (
+    <Screen
+      title="Set up your business"
+      leading={isFirstScreen ? 'none' : 'back'}
+      action={accountMenu.action}
+      contentStyle={styles.content}
+      extension={
+        <Text color="onHeaderMuted" align="center">
+          A name and a phone are all you need to start.
+        </Text>
+      }
+      footer={
+        <>
+          <FieldError
+            message={creation.error && describeError(creation.error)}
+          />
+          <Button
+            title="Continue"
+            isLoading={creation.isRunning}
+            onPress={form.handleSubmit(creation.run)}
+          />
+        </>
+      }
+    >
+      <LogoPicker businessName={name} uri={logo?.uri} onChange={setLogo} />
+      <BusinessFields form={form} />
+      <Column>
+        <Column gap={spacing.xs}>
+          <SectionHeading title="Who covers the card fee?" />
+          <Text color="textMuted">
+            Here is a $1,000.00 credit card payment, both ways. You can change
+            this any time.
+          </Text>
+        </Column>
+        <FeePayerChoice
+          value={feePayer.value}
+          onChange={feePayer.onChange}
+          rates={account}
+        />
+      </Column>
+      {isFirstScreen && (
+        <Button
+          title="Joining a team instead?"
+          variant="text"
+          onPress={() => navigation.navigate('JoinBusiness')}
+        />
+      )}
+      {accountMenu.sheets}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.gutter } });
