@@ -44,7 +44,7 @@ export function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
-          tabIndex={0}
+
           bottomOffset={heightAboveKeyboard + CARET_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           style={styles.body}

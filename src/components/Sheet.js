@@ -98,11 +98,7 @@ function SheetPanel({ isOpen, onDismiss, title, message, footer, children }) {
         indicatorStyle={styles.handle}
         onRequestClose={requestClose}
       >
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroll}
-        >
+        <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroll}>
           <View onAccessibilityEscape={onDismiss} style={styles.body}>
             <Column gap={spacing.xs}>
               <Text role="heading" variant="heading" style={styles.title}>

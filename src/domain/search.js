@@ -1,5 +1,6 @@
-/** Lowercases `text`, drops accents and apostrophes, and turns other punctuation into spaces. */
-function normalizeSearchText(text) {
+// Text search that ignores letter case, accents, punctuation and word order.
+
+function normalizeText(text) {
   return text
     .normalize('NFD')
     .toLowerCase()
@@ -8,55 +9,27 @@ function normalizeSearchText(text) {
 }
 
 /**
- * Creates a function that returns a record's searchable text. The text is cached by the
- * record's identity, so a keystroke normalizes only the query.
- *
- * @template T
- * @param {(record: T) => Array<string | number | null | undefined>} getValues
- * @returns {(record: T | undefined) => string}
- */
-export function createSearchTextGetter(getValues) {
-  const textsByRecord = new WeakMap();
-  return record => {
-    if (!record) {
-      return '';
-    }
-    if (!textsByRecord.has(record)) {
-      textsByRecord.set(
-        record,
-        normalizeSearchText(getValues(record).join(' ')),
-      );
-    }
-    return textsByRecord.get(record);
-  };
-}
-
-/**
- * Returns the records whose search text contains every word of `query`, in any order.
+ * Indexes `records` once, so that each keystroke only scans normalized strings.
  *
  * @template T
  * @param {T[]} records
- * @param {string} query
- * @param {(record: T) => string} getSearchText
- * @returns {T[]}
+ * @param {(record: T) => string} getText
+ * @returns {(query: string) => T[]} Returns the records that contain every word of `query`.
  */
-export function searchRecords(records, query, getSearchText) {
-  const words = normalizeSearchText(query).split(' ').filter(Boolean);
-  if (words.length === 0) {
-    return records;
-  }
-  return records.filter(record => {
-    const text = getSearchText(record);
-    return words.every(word => text.includes(word));
-  });
+export function createSearch(records, getText) {
+  const texts = records.map(record => normalizeText(getText(record)));
+  return query => {
+    const words = normalizeText(query).split(' ').filter(Boolean);
+    if (words.length === 0) {
+      return records;
+    }
+    return records.filter((_, index) =>
+      words.every(word => texts[index].includes(word)),
+    );
+  };
 }
 
-/** Includes the phone number's bare digits, so that it matches however it is typed. */
-export const getClientSearchText = createSearchTextGetter(
-  ({ name, email, phone, jobAddress }) => [
-    name,
-    email,
-    phone?.replace(/\D/g, ''),
-    jobAddress,
-  ],
-);
+/** Holds the phone number as bare digits, so that it matches however it is typed. */
+export function getClientSearchText({ name, email, phone, jobAddress }) {
+  return [name, email, phone?.replace(/\D/g, ''), jobAddress].join(' ');
+}

@@ -10,7 +10,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useAsyncAction } from '../../components/useAsyncAction';
+import { useAsyncAction } from '../../store/useAsyncAction';
 import { normalizeEmail } from '../../domain/parse';
 import { createEmailRules } from '../../domain/validation';
 import { describeError } from '../../store/errors';
@@ -79,7 +79,7 @@ export function SignInScreen({ navigation }) {
         )}
         <Button
           title="E-mail me a code"
-          isLoading={codeRequest.isRunning}
+          isLoading={codeRequest.isPending}
           onPress={submit}
         />
         <Text variant="caption" align="center">

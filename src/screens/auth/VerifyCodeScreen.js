@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { useAsyncAction } from '../../components/useAsyncAction';
+import { useAsyncAction } from '../../store/useAsyncAction';
 import { describeError } from '../../store/errors';
 import { requestSignInCode, verifySignInCode } from '../../store/session';
 import { fonts, spacing } from '../../theme';
@@ -125,7 +125,7 @@ export function VerifyCodeScreen({ route }) {
       <Column gap={spacing.xs}>
         <Button
           title="Sign in"
-          isLoading={verification.isRunning}
+          isLoading={verification.isPending}
           onPress={() => submitCode(code)}
         />
         <Button
@@ -136,7 +136,7 @@ export function VerifyCodeScreen({ route }) {
           }
           variant="text"
           isDisabled={remainingSec > 0}
-          isLoading={resend.isRunning}
+          isLoading={resend.isPending}
           onPress={resend.run}
         />
       </Column>

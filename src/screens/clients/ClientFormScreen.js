@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '../../components/Button';
-import { FieldError } from '../../components/FieldError';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/Toast';
-import { useAsyncAction } from '../../components/useAsyncAction';
+import { useAsyncAction } from '../../store/useAsyncAction';
 import { createClient, selectClient, updateClient } from '../../store/clients';
-import { describeError } from '../../store/errors';
 import { useFormDraft } from '../../store/useFormDraft';
+import { RestoredDraftNotice } from '../forms/RestoredDraftNotice';
+import { SaveButton } from '../forms/SaveButton';
 import {
   ClientFields,
   getClientFormValues,
@@ -23,11 +22,7 @@ export function ClientFormScreen({ navigation, route }) {
   const client = useSelector(state => selectClient(state, clientId));
   const [original] = useState(client);
   const form = useForm({ defaultValues: getClientFormValues(original) });
-  const { isRestored, clearDraft } = useFormDraft(
-    `client:${clientId ?? 'new'}`,
-    form,
-  );
-  const [isDraftDiscarded, setIsDraftDiscarded] = useState(false);
+  const draft = useFormDraft(`client:${clientId ?? 'new'}`, form);
 
   // A client that a teammate deleted meanwhile is saved as a new one, so the typing is not lost.
   const save = useAsyncAction(async values => {
@@ -40,29 +35,14 @@ export function ClientFormScreen({ navigation, route }) {
         clientId: await dispatch(createClient(fields)),
       });
     }
-    clearDraft();
+    draft.clearDraft();
     showToast({ message: 'Client saved' });
   });
-
-  function discardDraft() {
-    form.reset(getClientFormValues(original));
-    clearDraft();
-    setIsDraftDiscarded(true);
-  }
 
   return (
     <Screen
       title={clientId ? 'Edit client' : 'New client'}
-      footer={
-        <>
-          <FieldError message={save.error && describeError(save.error)} />
-          <Button
-            title="Save client"
-            isLoading={save.isRunning}
-            onPress={form.handleSubmit(save.run)}
-          />
-        </>
-      }
+      footer={<SaveButton title="Save client" form={form} action={save} />}
     >
       {clientId && !client ? (
         <Notice
@@ -70,13 +50,7 @@ export function ClientFormScreen({ navigation, route }) {
           message="This client was deleted on another phone. Saving adds them again."
         />
       ) : null}
-      {isRestored && !isDraftDiscarded && (
-        <Notice
-          icon="history"
-          message="We kept what you typed last time."
-          action={{ label: 'Discard it', onPress: discardDraft }}
-        />
-      )}
+      <RestoredDraftNotice form={form} draft={draft} />
       <ClientFields form={form} />
     </Screen>
   );

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { Avatar } from '../../components/Avatar';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
-import { getClientSearchText, searchRecords } from '../../domain/search';
+import { createSearch, getClientSearchText } from '../../domain/search';
 import { selectClients } from '../../store/clients';
 import { SearchableListScreen } from '../estimates/SearchableListScreen';
 
@@ -11,10 +11,11 @@ export function ClientsScreen({ navigation }) {
   const clients = useSelector(selectClients);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const matches = useMemo(
-    () => searchRecords(clients, deferredQuery, getClientSearchText),
-    [clients, deferredQuery],
+  const search = useMemo(
+    () => createSearch(clients, getClientSearchText),
+    [clients],
   );
+  const matches = useMemo(() => search(deferredQuery), [deferredQuery, search]);
   const openForm = () => navigation.navigate('ClientForm');
 
   const renderRow = useCallback(

@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { showToast } from '../../components/Toast';
-import { useAsyncAction } from '../../components/useAsyncAction';
+import { useAsyncAction } from '../../store/useAsyncAction';
 import { formatCount } from '../../domain/format';
 import { deleteClient } from '../../store/clients';
 import { describeError } from '../../store/errors';
@@ -30,7 +30,7 @@ export function DeleteClientSheet({
       message={`${consequence} It can’t be undone.`}
       confirmLabel="Delete client"
       isDestructive
-      isLoading={deletion.isRunning}
+      isLoading={deletion.isPending}
       error={deletion.error && describeError(deletion.error)}
       onConfirm={deletion.run}
     />

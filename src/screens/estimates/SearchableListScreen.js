@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SkeletonRows } from '../../components/Skeleton';
 import { Column } from '../../components/Stack';
-import { useAsyncAction } from '../../components/useAsyncAction';
+import { useAsyncAction } from '../../store/useAsyncAction';
 import { selectAreListsLoaded, synchronize } from '../../store/syncStatus';
 import { spacing } from '../../theme';
 import { SyncBanner } from '../sync/SyncBanner';
@@ -83,7 +83,7 @@ export function SearchableListScreen({
         }
         emptyState={isLoaded ? loadedEmptyState : <SkeletonRows rowCount={6} />}
         hasFloatingButton
-        refreshing={refresh.isRunning}
+        refreshing={refresh.isPending}
         onRefresh={refresh.run}
       />
       {createAction && (

@@ -1,19 +1,10 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { createSearchTextGetter, searchRecords } from '../../domain/search';
+import { createSearch } from '../../domain/search';
 import { ESTIMATE_FILTERS } from '../../domain/statuses';
 import { selectClients } from '../../store/clients';
 import { selectEstimates } from '../../store/estimates';
 import { selectPaymentRequestsByEstimateId } from '../../store/paymentRequests';
-
-const getJobText = createSearchTextGetter(({ number, title }) => [
-  number,
-  title,
-]);
-const getClientText = createSearchTextGetter(({ name, jobAddress }) => [
-  name,
-  jobAddress,
-]);
 
 /**
  * Returns the estimates that pass `filter` and match `query` by client, address, job or number.
@@ -28,26 +19,19 @@ export function useEstimateSearch(filter, query) {
   const requestsByEstimateId = useSelector(selectPaymentRequestsByEstimateId);
   const deferredQuery = useDeferredValue(query);
 
-  const searchIndex = useMemo(() => {
+  const search = useMemo(() => {
     const clientsById = new Map(clients.map(client => [client.id, client]));
-    return estimates
-      .filter(estimate =>
-        ESTIMATE_FILTERS[filter].matches(
-          estimate,
-          requestsByEstimateId[estimate.id] ?? [],
-        ),
-      )
-      .map(estimate => ({
+    const filteredEstimates = estimates.filter(estimate =>
+      ESTIMATE_FILTERS[filter].matches(
         estimate,
-        text: `${getJobText(estimate)} ${getClientText(clientsById.get(estimate.clientId))}`,
-      }));
+        requestsByEstimateId[estimate.id] ?? [],
+      ),
+    );
+    return createSearch(filteredEstimates, ({ number, title, clientId }) => {
+      const client = clientsById.get(clientId);
+      return [number, title, client?.name, client?.jobAddress].join(' ');
+    });
   }, [clients, estimates, filter, requestsByEstimateId]);
 
-  return useMemo(
-    () =>
-      searchRecords(searchIndex, deferredQuery, entry => entry.text).map(
-        entry => entry.estimate,
-      ),
-    [deferredQuery, searchIndex],
-  );
+  return useMemo(() => search(deferredQuery), [deferredQuery, search]);
 }

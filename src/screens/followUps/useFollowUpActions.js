@@ -5,9 +5,9 @@ import {
   getSnoozeTimestamp,
 } from '../../domain/followUps';
 import { selectBusiness } from '../../store/business';
-import { describeError } from '../../store/errors';
 import { updateEstimate } from '../../store/estimates';
 import { useContactActions } from '../clients/useContactActions';
+import { showErrorToast } from '../forms/showErrorToast';
 
 /** Returns the actions of a follow-up. Each takes `{estimate, client}` first. */
 export function useFollowUpActions() {
@@ -20,7 +20,7 @@ export function useFollowUpActions() {
       await dispatch(updateEstimate({ id, fields: { nextFollowUpAt } }));
       showToast(successToast);
     } catch (error) {
-      showToast({ tone: 'danger', message: describeError(error) });
+      showErrorToast(error);
     }
   }
 

@@ -2,30 +2,29 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '../../components/Button';
-import { FieldError } from '../../components/FieldError';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/Toast';
-import { useAsyncAction } from '../../components/useAsyncAction';
+import { useAsyncAction } from '../../store/useAsyncAction';
 import {
   deleteLogo,
   selectBusiness,
   updateBusiness,
   uploadLogo,
 } from '../../store/business';
-import { describeError } from '../../store/errors';
 import { useLogoUri } from '../../store/media';
 import { selectIsOwner } from '../../store/session';
 import { useFormDraft } from '../../store/useFormDraft';
 import { spacing } from '../../theme';
+import { RestoredDraftNotice } from '../forms/RestoredDraftNotice';
+import { SaveButton } from '../forms/SaveButton';
 import {
   BusinessFields,
   getBusinessFormValues,
   parseBusinessFormValues,
 } from './BusinessFields';
 import { LogoPicker } from './LogoPicker';
-import { useOfflineReason } from './useOfflineReason';
+import { useOfflineReason } from '../../store/useOfflineReason';
 
 export function BusinessProfileScreen({ navigation }) {
   const dispatch = useDispatch();
@@ -35,13 +34,13 @@ export function BusinessProfileScreen({ navigation }) {
   const { uri } = useLogoUri();
   const [original] = useState(business);
   const form = useForm({ defaultValues: getBusinessFormValues(original) });
-  const { clearDraft } = useFormDraft('business:profile', form);
+  const draft = useFormDraft('business:profile', form);
 
   const save = useAsyncAction(async values => {
     await dispatch(
       updateBusiness({ fields: parseBusinessFormValues(values), original }),
     );
-    clearDraft();
+    draft.clearDraft();
     showToast({ message: 'Business profile saved' });
     navigation.goBack();
   });
@@ -51,16 +50,7 @@ export function BusinessProfileScreen({ navigation }) {
       title="Business profile"
       contentStyle={styles.content}
       footer={
-        isOwner && (
-          <>
-            <FieldError message={save.error && describeError(save.error)} />
-            <Button
-              title="Save profile"
-              isLoading={save.isRunning}
-              onPress={form.handleSubmit(save.run)}
-            />
-          </>
-        )
+        isOwner && <SaveButton title="Save profile" form={form} action={save} />
       }
     >
       {isOwner ? (
@@ -77,6 +67,7 @@ export function BusinessProfileScreen({ navigation }) {
           message="Only the owner can change the business profile."
         />
       )}
+      <RestoredDraftNotice form={form} draft={draft} />
       <BusinessFields form={form} isReadOnly={!isOwner} />
     </Screen>
   );

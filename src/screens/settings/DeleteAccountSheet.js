@@ -3,11 +3,11 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { TextField } from '../../components/TextField';
 import { showToast } from '../../components/Toast';
-import { useAsyncAction } from '../../components/useAsyncAction';
+import { useAsyncAction } from '../../store/useAsyncAction';
 import { selectBusiness } from '../../store/business';
 import { describeError } from '../../store/errors';
 import { deleteAccount, selectIsOwner } from '../../store/session';
-import { useOfflineReason } from './useOfflineReason';
+import { useOfflineReason } from '../../store/useOfflineReason';
 
 function describeConsequence(business, isOwner) {
   if (!business) {
@@ -56,7 +56,7 @@ export function DeleteAccountSheet({ isVisible, onClose }) {
       message={describeConsequence(business, isOwner)}
       confirmLabel={isOwner ? 'Delete everything' : 'Delete my account'}
       isDestructive
-      isLoading={deletion.isRunning}
+      isLoading={deletion.isPending}
       disabledReason={
         offlineReason ?? (isUnconfirmed && 'Type the business name first')
       }

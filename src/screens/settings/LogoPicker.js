@@ -8,7 +8,7 @@ import { Notice } from '../../components/Notice';
 import { PermissionNotice } from '../../components/PermissionNotice';
 import { Spinner } from '../../components/Spinner';
 import { Column } from '../../components/Stack';
-import { useAsyncAction } from '../../components/useAsyncAction';
+import { useAsyncAction } from '../../store/useAsyncAction';
 import { useDevice } from '../../store/deviceContext';
 import { describeError } from '../../store/errors';
 
@@ -79,8 +79,8 @@ export function LogoPicker({
               <IconCircle icon="camera-plus-outline" size={PREVIEW_SIZE} />
             )
           }
-          trailing={change.isRunning && <Spinner label="Saving logo" />}
-          isDisabled={Boolean(disabledReason) || change.isRunning}
+          trailing={change.isPending && <Spinner label="Saving logo" />}
+          isDisabled={Boolean(disabledReason) || change.isPending}
           onPress={() => setIsMenuVisible(true)}
         />
       </RowsCard>

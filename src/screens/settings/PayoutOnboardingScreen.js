@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { Row } from '../../components/Stack';
 import { showToast } from '../../components/Toast';
-import { useAsyncAction } from '../../components/useAsyncAction';
+import { useAsyncAction } from '../../store/useAsyncAction';
 import {
   refreshPayoutStatus,
   selectBusiness,
@@ -17,27 +17,19 @@ import {
 import { useDevice } from '../../store/deviceContext';
 import { describeError } from '../../store/errors';
 import { spacing } from '../../theme';
-
-function useOnboardingLink() {
-  const dispatch = useDispatch();
-  const [result, setResult] = useState({});
-  const reload = useCallback(() => {
-    setResult({});
-    dispatch(startPayoutOnboarding()).then(
-      link => setResult({ link }),
-      error => setResult({ error }),
-    );
-  }, [dispatch]);
-  useEffect(reload, [reload]);
-  return { ...result, reload, reportError: error => setResult({ error }) };
-}
+import { useRequest } from '../forms/useRequest';
 
 /** The processor's own onboarding page. It closes itself once the server reports `payoutReady`. */
 export function PayoutOnboardingScreen({ navigation }) {
   const dispatch = useDispatch();
   const { WebView, links } = useDevice();
   const { payoutReady } = useSelector(selectBusiness);
-  const { link, error, reload, reportError } = useOnboardingLink();
+  const {
+    data: link,
+    error,
+    reload,
+    reportError,
+  } = useRequest(startPayoutOnboarding);
 
   useEffect(() => {
     if (payoutReady) {
@@ -89,7 +81,7 @@ export function PayoutOnboardingScreen({ navigation }) {
               title="Open in browser"
               icon="open-in-new"
               variant="text"
-              isLoading={browser.isRunning}
+              isLoading={browser.isPending}
               onPress={browser.run}
             />
           </Row>

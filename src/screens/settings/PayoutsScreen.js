@@ -7,12 +7,12 @@ import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { StepList } from '../../components/StepList';
 import { showToast } from '../../components/Toast';
-import { useAsyncAction } from '../../components/useAsyncAction';
+import { useAsyncAction } from '../../store/useAsyncAction';
 import { refreshPayoutStatus } from '../../store/business';
 import { describeError } from '../../store/errors';
 import { selectIsOwner } from '../../store/session';
 import { usePayoutStatus } from './payoutStatus';
-import { useOfflineReason } from './useOfflineReason';
+import { useOfflineReason } from '../../store/useOfflineReason';
 
 const STATUS_SUMMARIES = {
   disabled: {
@@ -122,7 +122,7 @@ export function PayoutsScreen({ navigation, route }) {
           status === 'incomplete' && isOwner
             ? {
                 label: 'Check again',
-                isLoading: statusCheck.isRunning,
+                isLoading: statusCheck.isPending,
                 isDisabled: Boolean(offlineReason),
                 onPress: statusCheck.run,
               }

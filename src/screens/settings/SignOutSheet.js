@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Notice } from '../../components/Notice';
-import { useAsyncAction } from '../../components/useAsyncAction';
+import { useAsyncAction } from '../../store/useAsyncAction';
 import { formatCount } from '../../domain/format';
 import { describeError } from '../../store/errors';
 import { signOut } from '../../store/session';
@@ -25,7 +25,7 @@ export function SignOutSheet(sheetProps) {
       confirmLabel={hasUnsentChanges ? 'Sign out and lose changes' : 'Sign out'}
       cancelLabel="Stay signed in"
       isDestructive={hasUnsentChanges}
-      isLoading={action.isRunning}
+      isLoading={action.isPending}
       error={action.error && describeError(action.error)}
       onConfirm={action.run}
     >

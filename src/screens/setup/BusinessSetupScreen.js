@@ -3,19 +3,16 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
-import { FieldError } from '../../components/FieldError';
 import { Screen } from '../../components/Screen';
-import { SectionHeading } from '../../components/SectionHeading';
-import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
-import { useAsyncAction } from '../../components/useAsyncAction';
+import { useAsyncAction } from '../../store/useAsyncAction';
 import { getDeviceTimeZone } from '../../domain/dates';
-import { describeError } from '../../store/errors';
 import { createBusiness, selectAccount } from '../../store/session';
 import { useFormDraft } from '../../store/useFormDraft';
 import { spacing } from '../../theme';
 import { FeePayerChoice } from '../feePolicy/FeePayerChoice';
+import { SaveButton } from '../forms/SaveButton';
 import {
   BusinessFields,
   getBusinessFormValues,
@@ -67,35 +64,15 @@ export function BusinessSetupScreen({ navigation }) {
           A name and a phone are all you need to start.
         </Text>
       }
-      footer={
-        <>
-          <FieldError
-            message={creation.error && describeError(creation.error)}
-          />
-          <Button
-            title="Continue"
-            isLoading={creation.isRunning}
-            onPress={form.handleSubmit(creation.run)}
-          />
-        </>
-      }
+      footer={<SaveButton title="Continue" form={form} action={creation} />}
     >
       <LogoPicker businessName={name} uri={logo?.uri} onChange={setLogo} />
       <BusinessFields form={form} />
-      <Column>
-        <Column gap={spacing.xs}>
-          <SectionHeading title="Who covers the card fee?" />
-          <Text color="textMuted">
-            Here is a $1,000.00 credit card payment, both ways. You can change
-            this any time.
-          </Text>
-        </Column>
-        <FeePayerChoice
-          value={feePayer.value}
-          onChange={feePayer.onChange}
-          rates={account}
-        />
-      </Column>
+      <FeePayerChoice
+        value={feePayer.value}
+        onChange={feePayer.onChange}
+        rates={account}
+      />
       {isFirstScreen && (
         <Button
           title="Joining a team instead?"

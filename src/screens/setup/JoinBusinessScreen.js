@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
@@ -9,7 +9,7 @@ import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useAsyncAction } from '../../components/useAsyncAction';
+import { useAsyncAction } from '../../store/useAsyncAction';
 import { describeError } from '../../store/errors';
 import {
   acceptInvitation,
@@ -18,21 +18,8 @@ import {
   selectSessionNotice,
 } from '../../store/session';
 import { spacing } from '../../theme';
+import { useRequest } from '../forms/useRequest';
 import { useAccountMenu } from './useAccountMenu';
-
-function useReceivedInvitations() {
-  const dispatch = useDispatch();
-  const [result, setResult] = useState({});
-  const reload = useCallback(() => {
-    setResult({});
-    dispatch(fetchReceivedInvitations()).then(
-      invitations => setResult({ invitations }),
-      error => setResult({ error }),
-    );
-  }, [dispatch]);
-  useEffect(reload, [reload]);
-  return { ...result, reload };
-}
 
 function InvitationCard({ invitation: { id, businessName } }) {
   const dispatch = useDispatch();
@@ -54,7 +41,7 @@ function InvitationCard({ invitation: { id, businessName } }) {
       <Button
         title="Join"
         aria-label={`Join ${businessName}`}
-        isLoading={acceptance.isRunning}
+        isLoading={acceptance.isPending}
         onPress={acceptance.run}
       />
     </Card>
@@ -65,7 +52,11 @@ function InvitationCard({ invitation: { id, businessName } }) {
 export function JoinBusinessScreen({ navigation }) {
   const { email } = useSelector(selectAccount);
   const sessionNotice = useSelector(selectSessionNotice);
-  const { invitations, error, reload } = useReceivedInvitations();
+  const {
+    data: invitations,
+    error,
+    reload,
+  } = useRequest(fetchReceivedInvitations);
   const accountMenu = useAccountMenu();
   const [isFirstScreen] = useState(() => !navigation.canGoBack());
   const isSkipped =

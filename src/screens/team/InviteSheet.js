@@ -4,12 +4,12 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EMAIL_FIELD_PROPS } from '../../components/fieldProps';
 import { FormField } from '../../components/FormField';
 import { showToast } from '../../components/Toast';
-import { useAsyncAction } from '../../components/useAsyncAction';
+import { useAsyncAction } from '../../store/useAsyncAction';
 import { normalizeEmail } from '../../domain/parse';
 import { createEmailRules } from '../../domain/validation';
 import { describeError } from '../../store/errors';
 import { inviteMember } from '../../store/team';
-import { useOfflineReason } from '../settings/useOfflineReason';
+import { useOfflineReason } from '../../store/useOfflineReason';
 
 const EMAIL_RULES = createEmailRules({
   required: 'Enter their e-mail address.',
@@ -37,7 +37,7 @@ export function InviteSheet({ isVisible, onClose }) {
       title="Invite someone"
       message="They sign in to Chalkline with this address, then choose to join."
       confirmLabel="Send invitation"
-      isLoading={invitation.isRunning}
+      isLoading={invitation.isPending}
       disabledReason={offlineReason}
       error={invitation.error && describeError(invitation.error)}
       onConfirm={submit}

@@ -1,10 +1,10 @@
 import { useDispatch } from 'react-redux';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { showToast } from '../../components/Toast';
-import { useAsyncAction } from '../../components/useAsyncAction';
+import { useAsyncAction } from '../../store/useAsyncAction';
 import { describeError } from '../../store/errors';
 import { removeMember, withdrawInvitation } from '../../store/team';
-import { useOfflineReason } from '../settings/useOfflineReason';
+import { useOfflineReason } from '../../store/useOfflineReason';
 
 const REMOVAL_KINDS = {
   member: {
@@ -49,7 +49,7 @@ export function RemovalSheet({ removal, onClose }) {
       message={removal && `${removal.record.email} ${kind.consequence}`}
       confirmLabel={kind?.confirmLabel}
       isDestructive
-      isLoading={action.isRunning}
+      isLoading={action.isPending}
       disabledReason={offlineReason}
       error={action.error && describeError(action.error)}
       onConfirm={action.run}

@@ -12,7 +12,7 @@ import { formatShortDate, getCalendarDate, getToday } from '../../domain/dates';
 import { selectBusiness } from '../../store/business';
 import { selectAccount, selectIsOwner } from '../../store/session';
 import { selectInvitations, selectMembers } from '../../store/team';
-import { useOfflineReason } from '../settings/useOfflineReason';
+import { useOfflineReason } from '../../store/useOfflineReason';
 import { InviteSheet } from './InviteSheet';
 import { RemovalSheet } from './RemovalSheet';
 
