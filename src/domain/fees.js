@@ -12,6 +12,9 @@ import { calculatePercentage, roundMoney, subtractAmount } from './money';
 /** The largest surcharge that Visa allows, as a percentage of the base amount. */
 export const SURCHARGE_LIMIT_PCT = 3;
 
+/** What the client is told in writing before a fee is passed on. */
+export const FEE_DISCLOSURE = 'A fee applies if you pay by credit card.';
+
 function createFee(feePayer, clientCharge, feeAmount) {
   const netPayout = subtractAmount(clientCharge, feeAmount);
   return { feePayer, feeAmount, clientCharge, netPayout };
@@ -84,4 +87,16 @@ export function exceedsSurchargeLimit(feeAmount, baseAmount) {
   return new Big(feeAmount)
     .times(100)
     .gt(new Big(baseAmount).times(SURCHARGE_LIMIT_PCT));
+}
+
+/** Whether any of `feeBreakdowns` charges the client a fee. */
+export function isFeePassedOn(feeBreakdowns) {
+  return feeBreakdowns.some(
+    ({ feePayer, feeAmount }) => feePayer === 'client' && feeAmount > 0,
+  );
+}
+
+/** The breakdown of the funding `method`, if `feeBreakdowns` has one. */
+export function findFeeBreakdown(feeBreakdowns, method) {
+  return feeBreakdowns.find(breakdown => breakdown.method === method);
 }

@@ -1,4 +1,5 @@
 // The prefilled texts that carry a link to the client.
+import { FEE_DISCLOSURE, isFeePassedOn } from './fees';
 import { formatMoney } from './format';
 import { getAmountLabel } from './payments';
 
@@ -10,11 +11,8 @@ export function createProposalMessage({ business, client, estimate }) {
 /** @param {{business: object, client: object, estimate: object, request: object}} records @returns {string} */
 export function createPaymentMessage({ business, client, estimate, request }) {
   const amountLabel = getAmountLabel(request).toLowerCase();
-  const isFeePassedOn = request.feeBreakdowns.some(
-    ({ feePayer }) => feePayer === 'client',
-  );
-  const feeNote = isFeePassedOn
-    ? ' A fee applies if you pay by credit card.'
+  const feeNote = isFeePassedOn(request.feeBreakdowns)
+    ? ` ${FEE_DISCLOSURE}`
     : '';
   return `Hi ${client.name}, ${business.name} requests the ${amountLabel} of ${formatMoney(request.baseAmount)} for ${estimate.title}.${feeNote} Pay here: ${request.linkUrl}`;
 }

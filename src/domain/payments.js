@@ -58,9 +58,34 @@ export function calculateBaseAmount(input, { total, remainingAmount }) {
   }
 }
 
-/** What a paid request leaves the contractor after refunds. The processor keeps its fee. */
-export function calculateRetainedPayout({ netPayout, refundedAmount }) {
-  return subtractAmount(netPayout, refundedAmount);
+/**
+ * The figures that the processor confirmed for a paid or refunded request. `feePayer` is who
+ * covered the fee in fact, and `netPayout` is less refunds: the processor keeps its fee.
+ *
+ * @returns {import('./fees').Fee}
+ */
+export function getConfirmedFee(request) {
+  return {
+    feePayer:
+      request.clientCharge > request.baseAmount ? 'client' : 'contractor',
+    feeAmount: request.feeAmount,
+    clientCharge: request.clientCharge,
+    netPayout: subtractAmount(request.netPayout, request.refundedAmount),
+  };
+}
+
+/** Whether the processor confirmed a payment, refunded since or not. */
+export function isSettledRequest({ status }) {
+  return status === 'paid' || status === 'refunded';
+}
+
+/** What the contractor keeps of an estimate's payments, after fees and refunds. */
+export function calculateTotalPayout(paymentRequests) {
+  return sumAmounts(
+    paymentRequests
+      .filter(isSettledRequest)
+      .map(request => getConfirmedFee(request).netPayout),
+  );
 }
 
 /** `Deposit`, `Balance`, `Full total` or `Payment`. */
@@ -76,11 +101,6 @@ export function getRequestTitle(request) {
   return request.amountKind === 'deposit'
     ? `${formatPercentage(request.depositPct)} deposit`
     : getAmountLabel(request);
-}
-
-/** The breakdown that was previewed for the method that the client used, if any. */
-export function getPreviewedFee({ feeBreakdowns, paidMethod }) {
-  return feeBreakdowns.find(({ method }) => method === paidMethod);
 }
 
 function findRequestWithStatus(paymentRequests, statuses) {

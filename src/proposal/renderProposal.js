@@ -1,5 +1,6 @@
 import Mustache from 'mustache';
 import { formatLongDate } from '../domain/dates';
+import { FEE_DISCLOSURE } from '../domain/fees';
 import { formatMoney, formatQuantity, getInitials } from '../domain/format';
 import {
   calculateLineTotal,
@@ -10,7 +11,6 @@ import { PAGINATION_SCRIPT } from './paginationScript';
 import { PROPOSAL_STYLES } from './proposalStyles';
 import { PROPOSAL_TEMPLATE } from './proposalTemplate';
 
-const FEE_DISCLOSURE = 'A fee applies if you pay by credit card.';
 const PHOTOS_PER_ROW = 3;
 const MAX_FILE_NAME_LENGTH = 60;
 

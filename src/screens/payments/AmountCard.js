@@ -1,0 +1,147 @@
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { ChipGroup } from '../../components/Chip';
+import { FieldError } from '../../components/FieldError';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import {
+  formatEstimateName,
+  formatMoney,
+  formatPercentage,
+} from '../../domain/format';
+import { DEPOSIT_PRESETS } from '../../domain/paymentQuote';
+import { getAmountLabel } from '../../domain/payments';
+import { spacing, typography } from '../../theme';
+import { formatFigure } from './formatFigure';
+
+const DEPOSIT_OPTIONS = [
+  ...DEPOSIT_PRESETS.map(value => ({ value, label: formatPercentage(value) })),
+  { value: 'other', label: 'Other' },
+];
+
+function describeShare({ depositPct }, total, isBalance) {
+  if (depositPct) {
+    return `${formatPercentage(depositPct)} of ${formatMoney(total)}`;
+  }
+  return isBalance ? `of ${formatMoney(total)}` : 'The whole job';
+}
+
+function AmountSummary({ quote, estimate, isBalance }) {
+  return (
+    <Row gap={0} justify="space-between" isWrapping style={styles.summary}>
+      <Text variant="amount" isTabular>
+        {formatFigure(quote.baseAmount)}
+      </Text>
+      <Column gap={0} style={styles.captions}>
+        <Text variant="caption" align="right">
+          {describeShare(
+            quote,
+            estimate.total,
+            isBalance || quote.baseAmount === null,
+          )}
+        </Text>
+        <Text variant="caption" align="right">
+          {formatEstimateName(estimate)}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+/**
+ * @param {object} props
+ * @param {import('../../domain/paymentQuote').PaymentForm} props.values
+ * @param {(name: string, value: any) => void} props.onChange
+ * @param {import('../../domain/paymentQuote').PaymentQuote} props.quote
+ * @param {object} props.estimate
+ * @param {number} props.remainingAmount
+ */
+export function AmountCard({
+  values,
+  onChange,
+  quote,
+  estimate,
+  remainingAmount,
+}) {
+  const isBalance = remainingAmount < estimate.total;
+  const isFixed = values.amountKind === 'fixed';
+  const isDeposit = values.amountKind === 'deposit';
+  const isCustomDeposit = isDeposit && values.depositPreset === 'other';
+
+  // A blank field is not an error yet: the Send button says what is missing.
+  const getFieldProps = name => ({
+    value: values[name],
+    onChangeText: text => onChange(name, text),
+    error: values[name].trim() ? quote.amountError : undefined,
+    autoFocus: values[name] === '',
+    keyboardType: 'decimal-pad',
+    returnKeyType: 'done',
+  });
+
+  return (
+    <Card style={styles.card}>
+      <SegmentedControl
+        label="Amount to request"
+        options={[
+          {
+            value: 'full',
+            label: getAmountLabel({ amountKind: 'full', isBalance }),
+          },
+          { value: 'deposit', label: 'Deposit' },
+          { value: 'fixed', label: 'Fixed amount' },
+        ]}
+        value={values.amountKind}
+        onChange={amountKind => onChange('amountKind', amountKind)}
+      />
+      {isFixed ? (
+        <TextField
+          label="Amount"
+          isLabelHidden
+          prefix="$"
+          placeholder="0.00"
+          hint={`${formatMoney(remainingAmount)} left to request`}
+          inputStyle={styles.amountInput}
+          {...getFieldProps('fixedAmount')}
+        />
+      ) : (
+        <AmountSummary
+          quote={quote}
+          estimate={estimate}
+          isBalance={isBalance}
+        />
+      )}
+      {isDeposit && (
+        <ChipGroup
+          label="Deposit size"
+          layout="fill"
+          options={DEPOSIT_OPTIONS}
+          value={values.depositPreset}
+          onChange={preset => onChange('depositPreset', preset)}
+        />
+      )}
+      {isCustomDeposit && (
+        <TextField
+          label="Deposit percentage"
+          suffix="%"
+          hint="From 10% to 100%"
+          {...getFieldProps('depositPct')}
+        />
+      )}
+      {!isFixed && !isCustomDeposit && (
+        <FieldError message={quote.amountError} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.gap, gap: spacing.sm },
+  summary: { paddingHorizontal: spacing.xs, columnGap: spacing.sm },
+  captions: { marginLeft: 'auto' },
+  amountInput: {
+    fontFamily: typography.metric.fontFamily,
+    fontSize: typography.metric.fontSize,
+  },
+});

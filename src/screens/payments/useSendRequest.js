@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { runAfterSheetCloses } from '../../components/sheetTransition';
+import { showToast } from '../../components/Toast';
+import { formatMoney } from '../../domain/format';
+import { createPaymentMessage } from '../../domain/messages';
+import {
+  createPaymentRequest,
+  selectPaymentRequest,
+} from '../../store/paymentRequests';
+import { useAsyncAction } from '../../store/useAsyncAction';
+import { useLinkActions } from '../estimateDetail/useLinkActions';
+
+/**
+ * Sends the request `requestId`, and leaves the screen once the store has it. That also covers
+ * a request whose response was lost and which arrives by sync.
+ *
+ * @param {object} options
+ * @param {string} options.requestId The same for every attempt, so a retry creates no second request.
+ * @param {{business: object, client: object, estimate: object}} options.records
+ * @param {() => void} options.onSent
+ * @param {() => void} options.onPreviewChanged
+ */
+export function useSendRequest({
+  requestId,
+  records,
+  onSent,
+  onPreviewChanged,
+}) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { textLink } = useLinkActions();
+  const request = useSelector(state => selectPaymentRequest(state, requestId));
+  const isSent = Boolean(request);
+
+  const finish = useEffectEvent(() => {
+    const { client } = records;
+    onSent();
+    navigation.goBack();
+    if (request.deliveryChannel === 'sms') {
+      const message = createPaymentMessage({ ...records, request });
+      runAfterSheetCloses(() =>
+        textLink(request.linkUrl, message, client.phone),
+      );
+    } else {
+      showToast({
+        tone: 'success',
+        message: `Request for ${formatMoney(request.baseAmount)} sent to ${client.email}`,
+      });
+    }
+  });
+
+  useEffect(() => {
+    if (isSent) {
+      finish();
+    }
+  }, [isSent]);
+
+  return useAsyncAction(async (input, preview) => {
+    try {
+      await dispatch(
+        createPaymentRequest({
+          ...input,
+          id: requestId,
+          expectedClientCharge: preview.clientCharge,
+          expectedRemainingAmount: preview.remainingAmount,
+        }),
+      );
+    } catch (error) {
+      if (error.code === 'preview_changed') {
+        onPreviewChanged();
+      }
+      throw error;
+    }
+  });
+}
