@@ -1,0 +1,147 @@
+import {
+  chooseAction,
+  getButton,
+  getTimelineEntry,
+  openEstimate,
+  payRequest,
+} from '../support/estimateSteps';
+import { expect, test } from '../support/fixtures';
+
+const KITCHEN_JOB = {
+  discountAmt: 79.79,
+  taxRatePct: 8,
+  lineItems: [
+    { description: 'Remove existing tile', qty: 168, unitPrice: 2.75 },
+    { description: 'Vinyl plank, 20 mil', qty: 184.8, unitPrice: 4.29 },
+    { description: 'Level subfloor', qty: 3, unit: 'hr', unitPrice: 85 },
+    { description: 'Install plank', qty: 168, unitPrice: 3.25 },
+    { description: 'Quarter round', qty: 64, unit: 'lf', unitPrice: 3.5 },
+  ],
+};
+const HALF_DEPOSIT = { amountKind: 'deposit', depositPct: 50 };
+
+test.use({ businessFields: { feePayer: 'client' } });
+test.beforeEach(({ business }) => business.enablePayouts());
+
+async function closeSheet(page) {
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+const waitForEvent = (page, text) =>
+  expect(getTimelineEntry(page, text)).toBeVisible();
+
+test('awaiting a decision', async ({
+  page,
+  phone,
+  business,
+  captureScreen,
+}) => {
+  const estimate = await business.createSentEstimate(KITCHEN_JOB);
+  await phone.launchApp(business.owner);
+  await openEstimate(page, estimate);
+  await waitForEvent(page, 'Sent by e-mail');
+  await captureScreen('estimate-sent');
+
+  for (const [button, name] of [
+    ['Send again', 'estimate-send-again'],
+    [/Scope and items/, 'estimate-scope'],
+    ['More actions', 'estimate-actions'],
+  ]) {
+    await getButton(page, button).click();
+    await captureScreen(name);
+    await closeSheet(page);
+  }
+
+  await chooseAction(page, 'Delete');
+  await expect(getButton(page, 'Delete estimate')).toBeVisible();
+  await captureScreen('estimate-delete');
+  await closeSheet(page);
+
+  await business.respondToProposal(estimate, 'decline', {
+    reason: 'We’re holding off until spring.',
+  });
+  await waitForEvent(page, 'Declined');
+  await captureScreen('estimate-declined');
+
+  await getButton(page, 'Revise').click();
+  await captureScreen('estimate-revise');
+});
+
+test('a deposit by card', async ({ page, phone, business, captureScreen }) => {
+  const estimate = await business.createAcceptedEstimate(KITCHEN_JOB);
+  await phone.launchApp(business.owner);
+  await openEstimate(page, estimate);
+  await waitForEvent(page, 'Accepted');
+  await captureScreen('estimate-accepted');
+
+  const request = await business.requestPayment(estimate, HALF_DEPOSIT);
+  await getButton(page, /50% deposit/).click();
+  await captureScreen('payment-requested');
+  await getButton(page, 'Cancel request').click();
+  await expect(getButton(page, 'Keep it')).toBeVisible();
+  await captureScreen('payment-cancel');
+  await closeSheet(page);
+
+  const checkoutUrl = await payRequest(business, request);
+  await waitForEvent(page, 'paid by credit card');
+  await captureScreen('estimate-deposit-paid');
+
+  await chooseAction(page, 'Revise');
+  await expect(getButton(page, 'New estimate for extra work')).toBeVisible();
+  await captureScreen('estimate-revise-refused');
+  await closeSheet(page);
+
+  await page.request.post(checkoutUrl, {
+    form: { scenario: 'refund', amount: '200' },
+  });
+  await waitForEvent(page, 'partly refunded');
+  await getButton(page, /50% deposit/).click();
+  await captureScreen('payment-partly-refunded');
+});
+
+test('a bank debit', async ({ page, phone, business, captureScreen }) => {
+  const estimate = await business.createAcceptedEstimate(KITCHEN_JOB);
+  const checkoutUrl = await payRequest(
+    business,
+    await business.requestPayment(estimate),
+    'bank_debit',
+  );
+  await phone.launchApp(business.owner);
+  await openEstimate(page, estimate);
+  await waitForEvent(page, 'on its way');
+  await captureScreen('estimate-processing');
+
+  await business.runCheckoutScenario(checkoutUrl, 'fail');
+  await waitForEvent(page, 'failed');
+  await captureScreen('estimate-payment-failed');
+
+  await payRequest(business, await business.requestPayment(estimate));
+  await waitForEvent(page, 'paid by credit card');
+  await captureScreen('estimate-paid');
+});
+
+test('long names and amounts, offline', async ({
+  page,
+  phone,
+  business,
+  captureScreen,
+}) => {
+  const client = await business.createClient({
+    name: 'Northwest Cascade Property Management & Development Partners',
+  });
+  const estimate = await business.createAcceptedEstimate({
+    client,
+    title: 'Replace all common-area flooring in buildings A through F',
+    lineItems: [{ qty: 1, unit: 'ea', unitPrice: 1234567.89 }],
+  });
+  await payRequest(
+    business,
+    await business.requestPayment(estimate, HALF_DEPOSIT),
+  );
+  await phone.launchApp(business.owner);
+  await openEstimate(page, estimate);
+  await waitForEvent(page, 'paid by credit card');
+  await phone.setOnline(false);
+  await captureScreen('estimate-long-offline');
+});
