@@ -32,7 +32,7 @@ export function RequestNotices({ business, isOwner, isFeeUndisclosed }) {
           action={
             isOwner && {
               label: 'Set up payouts',
-              onPress: () => navigation.navigate('PayoutOnboarding'),
+              onPress: () => navigation.navigate('Payouts'),
             }
           }
         />

@@ -56,7 +56,7 @@ export function RequestPaymentForm({
 
   const form = useForm({ defaultValues });
   const values = useWatch({ control: form.control });
-  const { isRestored, clearDraft } = useFormDraft(draftKey, form);
+  const { clearDraft } = useFormDraft(draftKey, form);
 
   const localQuote = createPaymentQuote(values, {
     estimate,
@@ -66,7 +66,7 @@ export function RequestPaymentForm({
   });
   const serverPreview = useServerPreview(localQuote, {
     remainingAmount,
-    isEnabled: isRestored && business.payoutReady,
+    isEnabled: business.payoutReady,
   });
   // The server's figures replace the phone's, so what is shown is what is requested.
   const quote = { ...localQuote, ...serverPreview.preview };
