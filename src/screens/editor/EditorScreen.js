@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useAnimatedRef } from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
+import { Screen } from '../../components/Screen';
+import { formatEstimateName } from '../../domain/format';
+import { calculateTotals } from '../../domain/totals';
+import { selectEstimate } from '../../store/estimates';
+import { selectLineItems } from '../../store/lineItems';
+import { EstimateActionsSheet } from '../estimateDetail/EstimateActionsSheet';
+import { SyncBanner } from '../sync/SyncBanner';
+import { AdjustmentsCard } from './AdjustmentsCard';
+import { DraftGate } from './DraftGate';
+import { JobCard } from './JobCard';
+import { LineItemSection } from './LineItemSection';
+import { ScopeCard } from './ScopeCard';
+import { TotalsFooter } from './TotalsFooter';
+import { useAdjustments } from './useAdjustments';
+
+/** Edits the draft `route.params.estimateId`. */
+export function EditorScreen({ route }) {
+  const { estimateId } = route.params;
+  return (
+    <DraftGate estimateId={estimateId} title="Estimate">
+      <Editor estimateId={estimateId} />
+    </DraftGate>
+  );
+}
+
+function Editor({ estimateId }) {
+  const navigation = useNavigation();
+  const scrollRef = useAnimatedRef();
+  const estimate = useSelector(state => selectEstimate(state, estimateId));
+  const lineItems = useSelector(state => selectLineItems(state, estimateId));
+  const totals = useMemo(
+    () => calculateTotals(lineItems, estimate),
+    [lineItems, estimate],
+  );
+  const adjustments = useAdjustments(estimate, totals.subtotal);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+
+  return (
+    <Screen
+      title={formatEstimateName(estimate)}
+      action={{
+        icon: 'dots-horizontal',
+        label: 'More actions',
+        onPress: () => setIsMenuVisible(true),
+      }}
+      scrollRef={scrollRef}
+      footer={
+        <TotalsFooter
+          totals={totals}
+          disabledReason={adjustments.blockingReason}
+          onPreview={() =>
+            navigation.navigate('ProposalPreview', { estimateId })
+          }
+        />
+      }
+    >
+      <SyncBanner />
+      <JobCard estimateId={estimateId} />
+      <ScopeCard estimateId={estimateId} scopeText={estimate.scopeText} />
+      <LineItemSection estimateId={estimateId} scrollRef={scrollRef} />
+      <AdjustmentsCard estimate={estimate} adjustments={adjustments} />
+      <EstimateActionsSheet
+        estimateId={estimateId}
+        isVisible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+      />
+    </Screen>
+  );
+}
