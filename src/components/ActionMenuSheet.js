@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { ListRow } from './ListRow';
@@ -26,10 +27,13 @@ function getActionTone({ disabledReason, isDestructive }) {
  * @param {{actions: Array<MenuAction|false|null>}} props falsy entries are skipped
  */
 export function ActionMenuSheet({ actions, children, ...sheetProps }) {
+  const cancelPendingAction = useRef(null);
+
   function selectAction(action) {
+    cancelPendingAction.current?.();
     sheetProps.onClose();
     markSheetClosing();
-    runAfterSheetCloses(() => action.onPress());
+    cancelPendingAction.current = runAfterSheetCloses(() => action.onPress());
   }
 
   return (

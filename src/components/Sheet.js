@@ -84,7 +84,7 @@ function SheetPanel({ isOpen, onDismiss, title, message, footer, children }) {
   }
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureHandlerRootView style={[styles.root, !isOpen && styles.closing]}>
       <ActionSheet
         ref={sheetRef}
         isModal={false}
@@ -117,6 +117,7 @@ function SheetPanel({ isOpen, onDismiss, title, message, footer, children }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   root: { flex: 1 },
+  closing: { pointerEvents: 'none' },
   panel: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
