@@ -1,0 +1,83 @@
+// Command dev runs the server for development: the production constructor, with a test inbox,
+// a fake payment processor, a fixed assistant and a demo business.
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+	"os/signal"
+	"path/filepath"
+	"strconv"
+	"syscall"
+	"time"
+
+	"chalkline/server/dev/fakeprocessor"
+	"chalkline/server/dev/inbox"
+	"chalkline/server/dev/sqlcount"
+	"chalkline/server/internal/app"
+	"chalkline/server/internal/model"
+	"chalkline/server/internal/payment"
+
+	"github.com/labstack/echo/v4"
+)
+
+func main() {
+	if err := run(); err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func run() error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+
+	testInbox, err := inbox.Start()
+	if err != nil {
+		return err
+	}
+	defer testInbox.Close()
+	settings, err := loadSettings(ctx, testInbox.GetPort())
+	if err != nil {
+		return err
+	}
+	listener, err := net.Listen("tcp", net.JoinHostPort(settings.Host, strconv.Itoa(settings.Port)))
+	if err != nil {
+		return err
+	}
+
+	processor, err := fakeprocessor.New(fakeprocessor.Options{
+		PublicURL:  settings.PublicURL,
+		WebhookURL: "http://" + listener.Addr().String() + payment.WebhookPath,
+		StatePath:  filepath.Join(settings.stateDirectory, "processor.json"),
+		Rates:      model.FeeRates(settings.FeeRates),
+		Now:        time.Now,
+	})
+	if err != nil {
+		return err
+	}
+	options := app.Options{
+		Config:      settings.Config,
+		Logger:      slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.logLevel})),
+		Now:         time.Now,
+		Processor:   processor,
+		QueryTracer: sqlcount.Tracer{},
+	}
+	useFixedAssistant(&options)
+
+	server, err := app.New(ctx, options)
+	if err != nil {
+		return err
+	}
+	server.Router.Use(sqlcount.Middleware)
+	server.Router.Any(fakeprocessor.PathPrefix+"*", echo.WrapHandler(processor))
+	testInbox.RegisterRoutes(server.Router)
+	go processor.Run(ctx)
+
+	fmt.Printf("Server: %s\nInbox:  %s/dev/inbox\n", settings.PublicURL, settings.PublicURL)
+	return errors.Join(server.Run(ctx, listener), server.Close())
+}

@@ -1,0 +1,57 @@
+package estimate
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"chalkline/server/internal/apperror"
+	"chalkline/server/internal/database"
+	"chalkline/server/internal/model"
+)
+
+// maxZoneOffset is how far the earliest time zone is ahead of UTC.
+const maxZoneOffset = 14 * time.Hour
+
+// ExpireOverdue stores the status expired on undecided estimates whose last valid day has
+// ended in their business's time zone.
+func (s *Service) ExpireOverdue(ctx context.Context) error {
+	now := s.DB.Now()
+	var candidates []struct {
+		ID, BusinessID uuid.UUID
+		ValidUntil     model.Date
+		TimeZone       string
+	}
+	err := s.DB.Query(ctx).Table("estimates").Select("estimates.id, business_id, valid_until, time_zone").
+		Joins("JOIN businesses ON businesses.id = business_id").
+		Where("status IN ('sent', 'viewed') AND valid_until < ?", model.NewDate(now.Add(maxZoneOffset))).
+		Scan(&candidates).Error
+	if err != nil {
+		return err
+	}
+
+	for _, candidate := range candidates {
+		if candidate.ValidUntil >= model.NewDate(now.In(model.LoadLocation(candidate.TimeZone))) {
+			continue
+		}
+		_, err := s.writeEstimate(ctx, candidate.BusinessID, candidate.ID, expireIfOverdue)
+		if err != nil && !apperror.HasCode(err, apperror.NotFound) {
+			return err
+		}
+	}
+	return nil
+}
+
+func expireIfOverdue(tx *database.Tx, estimate *model.Estimate) error {
+	status := estimate.GetStatusOn(getToday(tx))
+	if status == estimate.Status {
+		return nil
+	}
+	estimate.Status = status
+	return saveTransition(tx, estimate, model.TimelineEvent{Kind: model.EventExpired})
+}
+
+func newExpiredError(estimate *model.Estimate) error {
+	return apperror.New(apperror.ProposalExpired, "estimate %s was valid until %s", estimate.ID, estimate.ValidUntil)
+}
