@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { useResumeGenerations } from '../screens/generating/useResumeGenerations';
 import { useDevice } from '../store/deviceContext';
 import { selectIsNewBusiness } from '../store/session';
 import { DrawerMenu } from './DrawerMenu';
@@ -57,6 +58,7 @@ export function MainNavigator({ initialRoutes = [] }) {
   const navigation = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const isNewBusiness = useSelector(selectIsNewBusiness);
+  useResumeGenerations();
   const routes = [
     { name: 'Home' },
     ...(isNewBusiness ? [PAYOUT_SETUP_ROUTE] : initialRoutes),

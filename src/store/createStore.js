@@ -2,6 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { createApi } from '../api/createApi';
 import { HttpClient } from '../api/HttpClient';
 import { createMutex } from '../sync/createMutex';
+import { generationRequestsReducer } from './slices/generationRequests';
 import { recordsReducer } from './slices/records';
 import { sessionReducer } from './slices/session';
 import { syncReducer } from './slices/sync';
@@ -48,6 +49,7 @@ export function createStore({ device, apiUrl }) {
       session: sessionReducer,
       records: recordsReducer,
       sync: syncReducer,
+      generationRequests: generationRequestsReducer,
     },
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
