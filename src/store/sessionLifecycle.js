@@ -105,7 +105,7 @@ export const updateAccount =
 export const restoreSession = () => (dispatch, getState, services) =>
   services.runSessionChange(async () => {
     const { keychain, settings } = services.device;
-    const [token, account, drafts] = await Promise.all(
+    const [token, savedAccount, drafts] = await Promise.all(
       [
         keychain.getToken(),
         readSetting(settings, ACCOUNT_KEY),
@@ -115,12 +115,21 @@ export const restoreSession = () => (dispatch, getState, services) =>
     services.setupDrafts = new FormDrafts(drafts ?? {}, value =>
       settings.setItem(SETUP_DRAFTS_KEY, JSON.stringify(value)),
     );
+    services.http.token = token;
+    // The keychain outlives a reinstall on iOS; the settings do not.
+    const account =
+      savedAccount ??
+      (token && (await services.api.getAccount().catch(() => null)));
     if (!token || !account) {
+      services.http.token = null;
       const notice = account ? 'unauthorized' : null;
       dispatch(sessionChanged({ phase: 'signedOut', account, notice }));
       return;
     }
-    services.http.token = token;
+    if (!savedAccount) {
+      await dispatch(enterAccount(account));
+      return;
+    }
     await dispatch(openAccountWorkspace(account));
     dispatch(sessionChanged({ phase: 'signedIn', account }));
     if (!account.businessId) {
@@ -177,7 +186,8 @@ export const endSession = () => (dispatch, getState, services) =>
 const expireSession = () => (dispatch, getState, services) => {
   services.http.token = null;
   return services.runSessionChange(async () => {
-    dispatch(sessionChanged({ phase: 'signedOut', notice: 'unauthorized' }));
+    const notice = getState().session.account && 'unauthorized';
+    dispatch(sessionChanged({ phase: 'signedOut', notice }));
     await dispatch(closeWorkspace());
     await services.device.keychain.clearToken();
   });

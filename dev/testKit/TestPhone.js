@@ -1,0 +1,48 @@
+import { createStore } from '../../src/store/createStore';
+import { startSession, stopSession } from '../../src/store/sessionLifecycle';
+import { createTestDevice } from '../testDevice/createTestDevice';
+
+/** The app without its screens: the real store, sync engine and SQLite on a test device. */
+export class TestPhone {
+  store = null;
+
+  /**
+   * @param {Parameters<typeof createTestDevice>[0]} transport
+   * @param {string} apiUrl
+   */
+  constructor(transport, apiUrl) {
+    Object.assign(this, createTestDevice(transport), { apiUrl });
+  }
+
+  dispatch = action => this.store.dispatch(action);
+
+  select = (selector, ...args) => selector(this.store.getState(), ...args);
+
+  /** Resolves once `selector` returns a truthy value. Jest's timeout bounds the wait. */
+  waitUntil = selector =>
+    new Promise(resolve => {
+      const checkState = () => {
+        if (this.select(selector)) {
+          unsubscribe();
+          resolve();
+        }
+      };
+      const unsubscribe = this.store.subscribe(checkState);
+      checkState();
+    });
+
+  /** Resolves once the session is restored, which is when the first screen would show. */
+  async start() {
+    this.store = createStore({ device: this.device, apiUrl: this.apiUrl });
+    await this.dispatch(startSession());
+  }
+
+  async stop() {
+    await this.store?.dispatch(stopSession());
+  }
+
+  async restart() {
+    await this.stop();
+    await this.start();
+  }
+}
