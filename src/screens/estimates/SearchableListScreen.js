@@ -17,7 +17,7 @@ const NO_RECORDS = [];
 
 /**
  * A drawer section that lists synced records: search, pull to refresh, and the loading and
- * no-results states.
+ * no-results states. Other props go to the Screen.
  *
  * @param {object} props
  * @param {string} props.title
@@ -42,6 +42,7 @@ export function SearchableListScreen({
   filters,
   emptyState,
   createAction,
+  ...screenProps
 }) {
   const dispatch = useDispatch();
   const isLoaded = useSelector(selectAreListsLoaded);
@@ -70,6 +71,7 @@ export function SearchableListScreen({
           onChangeText={onChangeQuery}
         />
       }
+      {...screenProps}
     >
       <CardList
         ref={listRef}
