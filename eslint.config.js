@@ -22,6 +22,7 @@ const NATIVE_LIBRARIES = [
   '@react-native-clipboard/clipboard',
   '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
+  '@sayem314/react-native-keep-awake',
   'react-native-document-scanner-plugin',
   'react-native-fs',
   'react-native-html-to-pdf',

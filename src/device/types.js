@@ -142,8 +142,8 @@
 /**
  * @typedef {object} Recorder Makes one recording at a time.
  * @property {(options: RecordingOptions) => Promise<void>} start
- * @property {() => Promise<Recording | null>} stop Null when no recording is in progress. May be
- *   called before `start` resolves, as may `cancel`.
+ * @property {() => Promise<Recording | null>} stop Null when no recording is in progress, or
+ *   it is too short to hold audio. May be called before `start` resolves, as may `cancel`.
  * @property {() => Promise<void>} cancel Stops and discards the recording.
  *
  * @typedef {object} RecordingOptions
