@@ -11,6 +11,10 @@ beforeEach(() => {
   global.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
+// A closing action sheet sets a timer that it never cancels, and that throws after Jest's teardown.
+const SHEET_TIMER_MS = 500;
+afterAll(() => new Promise(resolve => setTimeout(resolve, SHEET_TIMER_MS)));
+
 function renderPhone({ device, store }, initialRoutes) {
   render(
     <DeviceContext.Provider value={device}>
