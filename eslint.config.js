@@ -97,6 +97,11 @@ module.exports = [
   {
     files: ['specs/**'],
     languageOptions: { parser: require('hermes-eslint') },
+    // hermes-eslint resolves type names itself, and these rules fail under ESLint 9.
+    rules: {
+      'ft-flow/define-flow-type': 'off',
+      'ft-flow/use-flow-type': 'off',
+    },
   },
   {
     files: ['src/**'],

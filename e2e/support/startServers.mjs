@@ -45,14 +45,15 @@ async function startServer(directory, port, cleanups) {
 
   mkdirSync(join(ROOT_DIRECTORY, 'build'), { recursive: true });
   const log = openSync(LOG_PATH, 'w');
+  // The server keeps its media and the fake processor's state under its working directory.
   const server = spawn(executable, {
-    cwd: SERVER_DIRECTORY,
+    cwd: directory,
     stdio: ['ignore', log, log],
     env: {
       ...process.env,
       PORT: port,
       DATABASE_URL: getDatabaseUrl(databaseName),
-      MEDIA_DIRECTORY: join(directory, 'media'),
+      DEMO_DATA: 'false',
       ASSISTANT_URL: undefined,
       TRANSCRIPTION_URL: undefined,
     },

@@ -41,6 +41,9 @@ export async function startAudioCapture(
   const recordedData = new Promise(resolve => {
     recorder.ondataavailable = event => resolve(event.data);
   });
+  const firstSamples = new Promise(resolve => {
+    recorder.onstart = resolve;
+  });
   recorder.start();
 
   return {
@@ -50,6 +53,7 @@ export async function startAudioCapture(
       return Math.min(1, 4 * Math.max(...samples));
     },
     async finish() {
+      await firstSamples;
       recorder.stop();
       const blob = new Blob([await recordedData], { type: MIME_TYPE });
       microphone?.getTracks().forEach(track => track.stop());
