@@ -1,6 +1,8 @@
 import { ERROR_MESSAGES, FIELD_RULE_MESSAGES } from './errorMessages';
 import { getFieldLabel } from './fieldLabels';
 
+export { CodedError } from '../api/CodedError';
+
 const describeRule = rule =>
   FIELD_RULE_MESSAGES[rule] ?? FIELD_RULE_MESSAGES.invalid;
 

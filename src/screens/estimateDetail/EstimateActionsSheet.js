@@ -4,8 +4,8 @@ import { useDispatch } from 'react-redux';
 import { ActionMenuSheet } from '../../components/ActionMenuSheet';
 import { showToast } from '../../components/Toast';
 import { formatEstimateName } from '../../domain/format';
-import { describeError } from '../../store/errors';
 import { duplicateEstimate } from '../../store/estimates';
+import { showErrorToast } from '../forms/showErrorToast';
 import { DeleteSheet } from './DeleteSheet';
 import { ReviseSheet } from './ReviseSheet';
 import { useEstimateRecords } from './useEstimateRecords';
@@ -37,7 +37,7 @@ export function EstimateActionsSheet({
       showToast({ tone: 'success', message: 'Copied to a new draft' });
       navigation.push('Editor', { estimateId: copyId });
     } catch (error) {
-      showToast({ tone: 'danger', message: describeError(error) });
+      showErrorToast(error);
     }
   }
 

@@ -10,6 +10,7 @@ import { formatEstimateName } from '../../domain/format';
 import { calculateBalance } from '../../domain/payments';
 import { selectTimelineEvents } from '../../store/estimates';
 import { selectPaymentRequests } from '../../store/paymentRequests';
+import { FollowUpCard } from '../followUps/FollowUpCard';
 import { DeliverySheet } from '../proposal/DeliverySheet';
 import { SyncBanner } from '../sync/SyncBanner';
 import { EstimateActionsSheet } from './EstimateActionsSheet';
@@ -94,6 +95,7 @@ function EstimateDetail({ estimateId }) {
         events={events}
         paymentRequests={paymentRequests}
       />
+      <FollowUpCard estimate={estimate} client={client} />
       <PaymentsCard
         estimate={estimate}
         paymentRequests={paymentRequests}

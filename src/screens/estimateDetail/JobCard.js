@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { Avatar } from '../../components/Avatar';
 import { RowsCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { summarizeCaptures } from '../../domain/captures';
 import { formatShortDate, getToday } from '../../domain/dates';
 import { formatCount } from '../../domain/format';
 import { isAwaitingDecision } from '../../domain/statuses';
@@ -17,9 +18,7 @@ export function JobCard({ records: { business, client, estimate } }) {
   const itemCount = useSelector(
     state => selectLineItems(state, estimate.id).length,
   );
-  const captureCount = useSelector(
-    state => selectCaptures(state, estimate.id).length,
-  );
+  const captures = useSelector(state => selectCaptures(state, estimate.id));
   const [isScopeVisible, setIsScopeVisible] = useState(false);
 
   const scopeSummary = [
@@ -40,11 +39,11 @@ export function JobCard({ records: { business, client, estimate } }) {
           subtitle={scopeSummary}
           onPress={() => setIsScopeVisible(true)}
         />
-        {captureCount > 0 && (
+        {captures.length > 0 && (
           <ListRow
             icon="image-multiple-outline"
             title="Job notes and photos"
-            subtitle={`${captureCount} from the walkthrough`}
+            subtitle={summarizeCaptures(captures)}
             onPress={() =>
               navigation.navigate('Capture', { estimateId: estimate.id })
             }

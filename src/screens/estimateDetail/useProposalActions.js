@@ -1,9 +1,9 @@
 import { useDispatch } from 'react-redux';
 import { showToast } from '../../components/Toast';
 import { createProposalMessage } from '../../domain/messages';
-import { describeError } from '../../store/errors';
 import { resendEstimate } from '../../store/proposals';
 import { useOfflineReason } from '../../store/useOfflineReason';
+import { showErrorToast } from '../forms/showErrorToast';
 import { useLinkActions } from './useLinkActions';
 
 /**
@@ -25,7 +25,7 @@ export function useProposalActions(records) {
         resendEstimate({ estimateId: estimate.id, deliveryChannel }),
       );
     } catch (error) {
-      showToast({ tone: 'danger', message: describeError(error) });
+      showErrorToast(error);
       return;
     }
     if (deliveryChannel === 'sms') {

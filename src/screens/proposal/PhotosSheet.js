@@ -4,11 +4,10 @@ import { Button } from '../../components/Button';
 import { RowsCard } from '../../components/Card';
 import { CheckboxRow } from '../../components/CheckboxRow';
 import { Sheet } from '../../components/Sheet';
-import { showToast } from '../../components/Toast';
 import { updateCapture } from '../../store/captures';
-import { describeError } from '../../store/errors';
 import { useCaptureUri } from '../../store/media';
 import { makeStyles, radii } from '../../theme';
+import { showErrorToast } from '../forms/showErrorToast';
 
 function PhotoRow({ photo, title }) {
   const styles = useStyles();
@@ -17,7 +16,7 @@ function PhotoRow({ photo, title }) {
 
   function setIsShown(showOnProposal) {
     dispatch(updateCapture({ id: photo.id, fields: { showOnProposal } })).catch(
-      error => showToast({ tone: 'danger', message: describeError(error) }),
+      showErrorToast,
     );
   }
 

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useDevice } from '../../store/deviceContext';
+import { CodedError } from '../../store/errors';
 import { getCaptureUri, getLogoUri } from '../../store/media';
 
 // About 300 dpi at their printed sizes.
@@ -27,10 +28,14 @@ export function useProposalImages({ business: { logoPath }, photoIds }) {
     async function loadDataUri(key, uriThunk, resizeOptions) {
       try {
         if (!dataUriCache.has(key)) {
-          const file = await device.images.resize(
-            await dispatch(uriThunk),
-            resizeOptions,
-          );
+          const uri = await dispatch(uriThunk);
+          if (!uri) {
+            throw new CodedError(
+              'upload_pending',
+              `image ${key} has no file yet`,
+            );
+          }
+          const file = await device.images.resize(uri, resizeOptions);
           dataUriCache.set(key, await device.files.readDataUri(file));
         }
       } catch (loadError) {

@@ -2,6 +2,7 @@ import { useDispatch, useStore } from 'react-redux';
 import { showToast } from '../../components/Toast';
 import { createProposalMessage } from '../../domain/messages';
 import { useDevice } from '../../store/deviceContext';
+import { CodedError } from '../../store/errors';
 import { prepareProposal, sendEstimate } from '../../store/proposals';
 import { useAsyncAction } from '../../store/useAsyncAction';
 import { useLinkActions } from '../estimateDetail/useLinkActions';
@@ -32,11 +33,9 @@ export function useSendProposal(previewedProposal, loadImages) {
     const cursor = await dispatch(prepareProposal(estimateId));
     const proposal = selectProposal(store.getState(), estimateId);
     if (!proposal.estimate || !haveSameContent(previewedProposal, proposal)) {
-      throw Object.assign(
-        new Error(`estimate ${estimateId} changed after its preview`),
-        {
-          code: 'proposal_outdated',
-        },
+      throw new CodedError(
+        'proposal_outdated',
+        `estimate ${estimateId} changed after its preview`,
       );
     }
 

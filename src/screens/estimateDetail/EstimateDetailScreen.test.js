@@ -1,0 +1,198 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  pressControl,
+  renderEstimateScreen,
+} from '../../../dev/testKit/estimateScreens';
+
+const renderDetail = estimate => renderEstimateScreen(null, { estimate });
+const renderWithRequest = request =>
+  renderDetail({ paymentRequests: [request] });
+
+async function chooseAction(name) {
+  await pressControl('More actions');
+  await pressControl(name);
+}
+
+describe('payments', () => {
+  test('shows what is paid, requested and left to request', async () => {
+    await renderDetail({
+      paymentRequests: [
+        { baseAmount: 300, status: 'paid' },
+        { baseAmount: 200 },
+      ],
+    });
+
+    expect(
+      await screen.findByText('$300.00 paid · $200.00 requested'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('$500.00 left to request')).toBeOnTheScreen();
+    expect(screen.getByLabelText('You get so far $291.00')).toBeOnTheScreen();
+  });
+
+  test('shows both fees when the confirmed one differs from the preview', async () => {
+    await renderWithRequest({
+      status: 'paid',
+      feeAmount: 44.3,
+      netPayout: 955.7,
+    });
+
+    await pressControl(/Full total/);
+
+    expect(
+      await screen.findByText(/preview showed \$29\.30.*confirmed \$44\.30/),
+    ).toBeOnTheScreen();
+  });
+
+  test('takes a partial refund off the payout', async () => {
+    await renderWithRequest({ status: 'paid', refundedAmount: 200 });
+
+    expect(await screen.findByText('$200.00 refunded')).toBeOnTheScreen();
+    expect(screen.getByLabelText('You get $770.70')).toBeOnTheScreen();
+  });
+
+  test('shows that a full refund still costs the fee', async () => {
+    await renderWithRequest({
+      status: 'refunded',
+      refundedAmount: 1000,
+      paidMethod: 'credit_card',
+      paidAt: '2027-01-10T17:12:00Z',
+    });
+
+    await pressControl(/Full total/);
+
+    expect(
+      await screen.findByLabelText('Cost to you $29.30'),
+    ).toBeOnTheScreen();
+  });
+
+  test('copies a request’s link', async () => {
+    const { server, controls } = await renderWithRequest({});
+
+    await pressControl('Share payment link');
+    await pressControl('Copy link');
+
+    const [{ linkUrl }] = server.records.list('paymentRequest');
+    expect(controls.getActivity('copyText')).toMatchObject([{ text: linkUrl }]);
+  });
+
+  test('shows why a cancellation was refused', async () => {
+    const { server } = await renderWithRequest({});
+    server.refuseNext('cancelPaymentRequest', 409, 'payment_in_progress');
+
+    await pressControl(/Full total/);
+    await pressControl('Cancel request');
+    await pressControl('Yes, cancel it');
+
+    expect(await screen.findByRole('alert')).toBeOnTheScreen();
+  });
+});
+
+describe('actions', () => {
+  test('Send again delivers by the chosen channel', async () => {
+    const { server } = await renderDetail({ status: 'sent' });
+
+    await pressControl('Send again');
+    await pressControl(/Send by e-mail/);
+
+    expect(await screen.findByText('Sent again by e-mail')).toBeOnTheScreen();
+    expect(server.getRequestBodies('resendEstimate')).toEqual([
+      { deliveryChannel: 'email' },
+    ]);
+  });
+
+  test('View as client opens the page that records no view', async () => {
+    const { controls, estimate } = await renderDetail({ status: 'sent' });
+
+    await chooseAction(/View as client/);
+
+    await waitFor(() =>
+      expect(controls.getActivity('openBrowser')).toMatchObject([
+        { url: `${estimate.proposalUrl}?preview=1` },
+      ]),
+    );
+  });
+
+  test('Duplicate opens a new draft, offline too', async () => {
+    const phone = await renderDetail();
+    await phone.setOnline(false);
+
+    await chooseAction(/Duplicate/);
+
+    expect(
+      await screen.findByRole('button', { name: 'Preview PDF' }),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Install tile')).toBeOnTheScreen();
+  });
+
+  test('Revise opens the next version in the editor', async () => {
+    const { server } = await renderDetail({ status: 'expired' });
+
+    await pressControl('Revise');
+    await pressControl('Start new version');
+
+    expect(
+      await screen.findByRole('button', { name: 'Preview PDF' }),
+    ).toBeOnTheScreen();
+    expect(server.records.list('estimate')).toMatchObject([
+      { status: 'draft', version: 2 },
+    ]);
+  });
+
+  test.each(['paid', 'processing'])(
+    'Revise with a %s request offers a new estimate',
+    async status => {
+      await renderWithRequest({ status });
+
+      await chooseAction(/Revise/);
+      await pressControl('New estimate for extra work');
+
+      expect(await screen.findByLabelText('Job title')).toBeOnTheScreen();
+    },
+  );
+
+  test('Delete removes the estimate after a confirmation', async () => {
+    const { server, estimate } = await renderDetail();
+
+    await chooseAction(/Delete/);
+    await pressControl('Delete estimate');
+
+    await waitFor(() =>
+      expect(server.records.isDeleted(estimate.id)).toBe(true),
+    );
+    expect(screen.queryByText('This estimate was deleted')).toBeNull();
+  });
+
+  test('Delete is refused once a payment is made', async () => {
+    await renderWithRequest({ status: 'paid' });
+
+    await chooseAction(/Delete/);
+
+    expect(
+      await screen.findByText('This estimate can’t be deleted'),
+    ).toBeOnTheScreen();
+  });
+});
+
+test('a delivery failure is shown with the way to fix it', async () => {
+  const { server, estimate } = await renderDetail({ status: 'sent' });
+
+  server.records.create('timelineEvent', {
+    estimateId: estimate.id,
+    kind: 'delivery_failed',
+  });
+
+  expect(
+    await screen.findByRole('button', { name: 'Edit client' }),
+  ).toBeOnTheScreen();
+});
+
+test('an estimate that a teammate deletes says so', async () => {
+  const { server, estimate } = await renderDetail();
+  await screen.findByText('Timeline');
+
+  server.records.remove('estimate', estimate.id);
+
+  expect(
+    await screen.findByText('This estimate was deleted'),
+  ).toBeOnTheScreen();
+});

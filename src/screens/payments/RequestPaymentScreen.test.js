@@ -1,0 +1,243 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { BUSINESS_ID } from '../../../dev/memoryApi/defaults';
+import {
+  pressControl,
+  renderEstimateScreen,
+} from '../../../dev/testKit/estimateScreens';
+
+const CLIENT_PAYS = {
+  business: { feePayer: 'client' },
+  estimate: { feeDisclosed: true },
+};
+
+const renderForm = options => renderEstimateScreen('RequestPayment', options);
+const getSendButton = () =>
+  screen.getByRole('button', { name: 'Send request' });
+const listRequests = server => server.records.list('paymentRequest');
+
+async function typeFixedAmount(text) {
+  await pressControl('Fixed amount', 'radio');
+  await userEvent.type(screen.getByLabelText('Amount'), text);
+}
+
+describe('the preview', () => {
+  test('shows the net payout of each payer', async () => {
+    await renderForm();
+
+    expect(
+      await screen.findByRole('radio', { name: /I do.*\$970\.70/ }),
+    ).toBeChecked();
+    expect(
+      screen.getByRole('radio', { name: /My client.*\$1,000\.00/ }),
+    ).not.toBeChecked();
+  });
+
+  test('follows the typed amount before the server answers', async () => {
+    const { server } = await renderForm(CLIENT_PAYS);
+    await screen.findByText('E-mails the link to dana@example.com');
+    const release = server.holdNext('previewPaymentRequest');
+
+    await typeFixedAmount('$100');
+
+    expect(
+      screen.getByLabelText('Client is charged $103.30'),
+    ).toBeOnTheScreen();
+    expect(getSendButton()).toBeDisabled();
+    release();
+    await waitFor(() => expect(getSendButton()).toBeEnabled());
+  });
+
+  test('shows the bank figures when card is not allowed', async () => {
+    await renderForm(CLIENT_PAYS);
+
+    await pressControl(/Credit card/, 'checkbox');
+
+    expect(screen.getByLabelText('Bank fee you pay −$5.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('You get $995.00')).toBeOnTheScreen();
+  });
+
+  test('can be retried after a failure', async () => {
+    const { server } = await renderForm();
+    await screen.findByText(/E-mails the link/);
+    server.refuseNext('previewPaymentRequest', 503, 'service_unavailable');
+    await pressControl('Deposit', 'radio');
+
+    await pressControl('Retry');
+
+    await waitFor(() => expect(getSendButton()).toBeEnabled());
+  });
+
+  test('explains that a small fee exceeds the 3% limit', async () => {
+    await renderForm(CLIENT_PAYS);
+
+    await pressControl(/^Card fee/);
+
+    expect(
+      await screen.findByText(/more than the 3% that Visa/),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('2.9% of $1,030.18 $29.88')).toBeOnTheScreen();
+  });
+});
+
+describe('Send request is unavailable', () => {
+  test('over the remaining balance', async () => {
+    await renderForm({ estimate: { paymentRequests: [{ baseAmount: 400 }] } });
+
+    await typeFixedAmount('600.01');
+
+    expect(
+      screen.getByText('Only $600.00 is left to request.'),
+    ).toBeOnTheScreen();
+    expect(getSendButton()).toBeDisabled();
+  });
+
+  test('without a method', async () => {
+    await renderForm();
+
+    await pressControl(/Card/, 'checkbox');
+    await pressControl(/Bank debit/, 'checkbox');
+
+    expect(
+      screen.getByText('Choose at least one way to pay'),
+    ).toBeOnTheScreen();
+    expect(getSendButton()).toBeDisabled();
+  });
+
+  test('offline', async () => {
+    const phone = await renderForm();
+    await screen.findByText(/E-mails the link/);
+
+    await phone.setOnline(false);
+
+    expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
+    expect(getSendButton()).toBeDisabled();
+  });
+
+  test('until payouts are set up', async () => {
+    await renderForm({ business: { payoutReady: false } });
+
+    expect(
+      await screen.findByRole('button', { name: 'Set up payouts' }),
+    ).toBeOnTheScreen();
+    expect(getSendButton()).toBeDisabled();
+  });
+
+  test('to a member who would pass on an undisclosed fee', async () => {
+    await renderForm({
+      business: { feePayer: 'client' },
+      account: { role: 'member' },
+    });
+
+    expect(
+      await screen.findByText('Ask the owner to send this request'),
+    ).toBeOnTheScreen();
+    expect(getSendButton()).toBeDisabled();
+  });
+
+  test.each([
+    ['Not accepted yet', { estimate: { status: 'viewed' } }],
+    ['Payments are off', { account: { paymentsEnabled: false } }],
+    ['Nothing left to request', { estimate: { paymentRequests: [{}] } }],
+  ])('with the message "%s"', async (message, options) => {
+    await renderForm(options);
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+    expect(screen.queryByText('Send request')).toBeNull();
+  });
+});
+
+test('a member sees the payer choice locked, with the reason', async () => {
+  await renderForm({ account: { role: 'member' } });
+
+  expect(
+    await screen.findByRole('radio', { name: /My client/ }),
+  ).toBeDisabled();
+  expect(
+    screen.getByText('Only the owner can change who covers the fee.'),
+  ).toBeOnTheScreen();
+});
+
+test('a typed amount survives a restart', async () => {
+  const phone = await renderForm();
+  await typeFixedAmount('250');
+
+  await phone.restartApp({
+    route: 'RequestPayment',
+    params: { estimateId: phone.estimate.id },
+  });
+
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('250');
+});
+
+describe('sending', () => {
+  test('requests the full total in two taps', async () => {
+    const { server } = await renderEstimateScreen(null, CLIENT_PAYS);
+
+    await pressControl('Request payment');
+    await pressControl('Send request');
+
+    await screen.findByText('Request for $1,000.00 sent to dana@example.com');
+    expect(listRequests(server)).toMatchObject([
+      { baseAmount: 1000, clientCharge: 1030.18 },
+    ]);
+  });
+
+  test('asks the owner before passing on an undisclosed fee', async () => {
+    const { server } = await renderForm();
+    await pressControl(/My client/, 'radio');
+
+    await pressControl('Send request');
+    await screen.findByText('The proposal didn’t mention a fee');
+    expect(listRequests(server)).toEqual([]);
+    await pressControl('Send with the fee');
+
+    await waitFor(() =>
+      expect(listRequests(server)).toMatchObject([{ feePayer: 'client' }]),
+    );
+  });
+
+  test('retries a lost response under the same id', async () => {
+    const { server } = await renderForm();
+    await screen.findByText(/E-mails the link/);
+    server.sockets.clear();
+    server.dropNextResponse('createPaymentRequest');
+    await pressControl('Send request');
+    await screen.findByText(/We didn’t hear back/);
+
+    await pressControl('Send request');
+
+    await screen.findByText(/Request for \$1,000\.00 sent/);
+    const [first, second] = server.getRequestBodies('createPaymentRequest');
+    expect(second.id).toBe(first.id);
+    expect(listRequests(server)).toHaveLength(1);
+  });
+
+  test('shows the new figures when the policy changed after the preview', async () => {
+    const { server } = await renderForm(CLIENT_PAYS);
+    await screen.findByText(/E-mails the link/);
+    server.sockets.clear();
+    server.records.update('business', BUSINESS_ID, { feePayer: 'contractor' });
+
+    await pressControl('Send request');
+
+    expect(await screen.findByText(/The amounts changed/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('You get $970.70')).toBeOnTheScreen();
+    expect(listRequests(server)).toEqual([]);
+  });
+
+  test('opens a prefilled text for a client with only a phone', async () => {
+    const phone = '(503) 555-0187';
+    const { server, controls } = await renderForm({
+      estimate: { client: { phone } },
+    });
+
+    await pressControl('Send request');
+
+    await waitFor(() =>
+      expect(controls.getActivity('composeSms')).toHaveLength(1),
+    );
+    expect(controls.getActivity('composeSms')).toMatchObject([
+      { phone, body: expect.stringContaining(listRequests(server)[0].linkUrl) },
+    ]);
+  });
+});

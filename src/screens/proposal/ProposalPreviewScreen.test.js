@@ -1,0 +1,131 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  pressControl,
+  renderEstimateScreen,
+} from '../../../dev/testKit/estimateScreens';
+
+const renderPreview = (estimate, options) =>
+  renderEstimateScreen('ProposalPreview', {
+    ...options,
+    estimate: { status: 'draft', ...estimate },
+  });
+
+async function sendBy(channelLabel) {
+  await pressControl('Send');
+  await pressControl(channelLabel);
+}
+
+test('sending by e-mail leads to the timeline', async () => {
+  const { server, estimate } = await renderPreview();
+
+  await sendBy(/Send by e-mail/);
+
+  expect(await screen.findByText('Sent by e-mail')).toBeOnTheScreen();
+  expect(server.files.get(estimate.id).type).toBe('application/pdf');
+});
+
+test('sending by text opens the composer with the link', async () => {
+  const { controls, estimate } = await renderPreview({
+    client: { phone: '(503) 555-0187' },
+  });
+
+  await sendBy(/Send by text/);
+
+  await waitFor(() =>
+    expect(controls.getActivity('composeSms')).toMatchObject([
+      {
+        phone: '(503) 555-0187',
+        body: expect.stringContaining(`/p/${estimate.publicToken}`),
+      },
+    ]),
+  );
+});
+
+test('Send asks for the notification permission, and proceeds without it', async () => {
+  const { controls } = await renderPreview();
+  controls.setPermission('notifications', 'denied');
+
+  await sendBy(/Send by e-mail/);
+
+  await screen.findByText('Sent by e-mail');
+  expect(controls.getActivity('requestPermission')).toMatchObject([
+    { name: 'notifications' },
+  ]);
+});
+
+test('a channel without an address is unavailable', async () => {
+  await renderPreview();
+
+  await pressControl('Send');
+
+  expect(
+    await screen.findByRole('button', {
+      name: /Send by text.*no phone number/,
+    }),
+  ).toBeDisabled();
+});
+
+test('flagged items need a confirmation', async () => {
+  await renderPreview({ lineItems: [{ aiUnsure: true }, { aiUnsure: true }] });
+
+  await pressControl('Send');
+  await screen.findByText('2 items still flagged');
+  await pressControl('Send anyway');
+
+  expect(await screen.findByText('Send to Dana Whitfield')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Change the discount', { discountAmt: 1000.01 }],
+  ['Change the date', { validUntil: '2020-01-01' }],
+])('a refusal offers "%s" in the editor', async (remedy, estimate) => {
+  await renderPreview(estimate);
+
+  await pressControl('Send');
+  await pressControl(remedy);
+
+  expect(
+    await screen.findByRole('button', { name: 'Preview PDF' }),
+  ).toBeOnTheScreen();
+});
+
+test('a teammate’s unseen edit is never sent', async () => {
+  const { server } = await renderPreview();
+  await screen.findByLabelText('Proposal preview');
+  server.sockets.clear();
+  const [lineItem] = server.records.list('lineItem');
+  server.records.update('lineItem', lineItem.id, { unitPrice: 10 });
+
+  await sendBy(/Send by e-mail/);
+
+  expect(
+    await screen.findByText(/changed while you were sending it/),
+  ).toBeOnTheScreen();
+  expect(server.getRequestBodies('sendEstimate')).toEqual([]);
+});
+
+test('a photo that has not been uploaded holds the proposal back', async () => {
+  const { server } = await renderPreview({
+    captures: [{ kind: 'photo', showOnProposal: true }],
+  });
+
+  await sendBy(/Send by e-mail/);
+
+  expect(await screen.findByText(/still uploading/)).toBeOnTheScreen();
+  expect(server.getRequestBodies('sendEstimate')).toEqual([]);
+});
+
+test('offline, Send needs a connection and Save PDF works', async () => {
+  const phone = await renderPreview();
+  await phone.setOnline(false);
+
+  await pressControl('Save PDF');
+
+  await waitFor(() =>
+    expect(phone.controls.getActivity('shareFile')).toMatchObject([
+      { fileName: 'Proposal-1001-Dana-Whitfield.pdf' },
+    ]),
+  );
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
+});
