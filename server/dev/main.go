@@ -67,7 +67,7 @@ func run() error {
 		Processor:   processor,
 		QueryTracer: sqlcount.Tracer{},
 	}
-	useFixedAssistant(&options)
+	fixedAssistant := useFixedAssistant(&options)
 
 	server, err := app.New(ctx, options)
 	if err != nil {
@@ -76,6 +76,7 @@ func run() error {
 	server.Router.Use(sqlcount.Middleware)
 	server.Router.Any(fakeprocessor.PathPrefix+"*", echo.WrapHandler(processor))
 	testInbox.RegisterRoutes(server.Router)
+	fixedAssistant.RegisterRoutes(server.Router)
 	go processor.Run(ctx)
 
 	fmt.Printf("Server: %s\nInbox:  %s/dev/inbox\n", settings.PublicURL, settings.PublicURL)

@@ -36,7 +36,7 @@ var unitLabels = map[model.Unit]string{
 
 func listRoomMeasurements(room model.RoomScan) []Measurement {
 	id := room.ID.String()
-	perimeter := room.LengthFt.Add(room.WidthFt).Mul(decimal.NewFromInt(2)).Round(2)
+	perimeter := room.GetPerimeterFt().Round(2)
 	return []Measurement{
 		{id + ":floor", room.Name, room.FloorAreaSqft, model.UnitSquareFoot},
 		{id + ":wall", room.Name + " walls", room.WallAreaSqft, model.UnitSquareFoot},

@@ -2,22 +2,25 @@ package httpapi
 
 import (
 	"context"
-	"errors"
 
 	"chalkline/server/api"
 )
 
 // GenerateEstimate implements generateEstimate.
-func (s *Server) GenerateEstimate(_ context.Context, _ api.GenerateEstimateRequestObject) (api.GenerateEstimateResponseObject, error) {
-	return nil, errors.ErrUnsupported
+func (s *Server) GenerateEstimate(ctx context.Context, request api.GenerateEstimateRequestObject) (api.GenerateEstimateResponseObject, error) {
+	generated, err := s.Assistant.Generate(ctx, getActor(ctx).BusinessID, request.ID, *request.Body)
+	if err != nil {
+		return nil, err
+	}
+	return api.GenerateEstimate200JSONResponse(*generated), nil
 }
 
 // CancelGeneration implements cancelGeneration.
-func (s *Server) CancelGeneration(_ context.Context, _ api.CancelGenerationRequestObject) (api.CancelGenerationResponseObject, error) {
-	return nil, errors.ErrUnsupported
+func (s *Server) CancelGeneration(ctx context.Context, request api.CancelGenerationRequestObject) (api.CancelGenerationResponseObject, error) {
+	return api.CancelGeneration204Response{}, s.Assistant.CancelGeneration(ctx, getActor(ctx).BusinessID, request.ID)
 }
 
 // RetryTranscription implements retryTranscription.
-func (s *Server) RetryTranscription(_ context.Context, _ api.RetryTranscriptionRequestObject) (api.RetryTranscriptionResponseObject, error) {
-	return nil, errors.ErrUnsupported
+func (s *Server) RetryTranscription(ctx context.Context, request api.RetryTranscriptionRequestObject) (api.RetryTranscriptionResponseObject, error) {
+	return api.RetryTranscription204Response{}, s.Assistant.RetryTranscription(ctx, getActor(ctx).BusinessID, request.ID)
 }

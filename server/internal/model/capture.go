@@ -7,6 +7,18 @@ import (
 	"github.com/shopspring/decimal"
 )
 
+// The limits per estimate.
+const (
+	MaxLineItems = 500
+	MaxCaptures  = 200
+	MaxPhotos    = 30
+)
+
+const (
+	openingAreaSqft   = 20
+	areaDecimalPlaces = 2
+)
+
 // CaptureKind is the type of a capture.
 type CaptureKind string
 
@@ -19,6 +31,11 @@ const (
 	CaptureRoom     CaptureKind = "room"
 	CaptureMeasure  CaptureKind = "measure"
 )
+
+// HasFile reports whether a capture of this kind has a file to upload.
+func (k CaptureKind) HasFile() bool {
+	return k == CaptureVoice || k == CapturePhoto || k == CaptureDocument
+}
 
 // UploadState is the state of a capture's file. The server stores only local and done.
 type UploadState string
@@ -77,4 +94,16 @@ type RoomScan struct {
 	WallAreaSqft  decimal.Decimal `json:"wallAreaSqft"`
 	Openings      int             `json:"openings"`
 	SyncStamp
+}
+
+// GetPerimeterFt returns the unrounded length of the room's walls.
+func (r *RoomScan) GetPerimeterFt() decimal.Decimal {
+	return r.LengthFt.Add(r.WidthFt).Mul(decimal.NewFromInt(2))
+}
+
+// CalculateAreas sets the floor area, and the wall area less openings, from the dimensions.
+func (r *RoomScan) CalculateAreas() {
+	wallArea := r.GetPerimeterFt().Mul(r.HeightFt).Sub(decimal.NewFromInt(int64(r.Openings) * openingAreaSqft))
+	r.FloorAreaSqft = r.LengthFt.Mul(r.WidthFt).Round(areaDecimalPlaces)
+	r.WallAreaSqft = decimal.Max(wallArea, decimal.Zero).Round(areaDecimalPlaces)
 }

@@ -48,5 +48,11 @@ type Generation struct {
 	ErrorCode  *string          `json:"errorCode"`
 	CreatedAt  time.Time        `json:"createdAt"`
 	FinishedAt *time.Time       `json:"finishedAt"`
+	// DraftSequence is the sync sequence of the estimate that the generation works from. A later
+	// one means that the draft has been edited.
+	DraftSequence int64 `json:"-"`
 	SyncStamp
 }
+
+// IsActive reports whether the generation is queued or running.
+func (g *Generation) IsActive() bool { return g.FinishedAt == nil }
