@@ -1,12 +1,12 @@
 import {
   getAmountRow,
-  getButton,
   getTimelineEntry,
   openEstimate,
   openPaymentForm,
   payRequest,
 } from './support/estimateSteps';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/navigation';
 
 const CREATE_REQUEST_URL = '**/api/payment-requests';
 

@@ -1,6 +1,5 @@
 import {
   acceptProposal,
-  getButton,
   getPreview,
   getTimelineEntry,
   openEstimate,
@@ -8,6 +7,7 @@ import {
   sendByEmail,
 } from './support/estimateSteps';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/navigation';
 
 test('a declined proposal is revised, sent again and accepted', async ({
   page,

@@ -1,7 +1,7 @@
+import { addLineItem } from './support/editorSteps';
 import {
   acceptProposal,
   getAmountRow,
-  getButton,
   getPreview,
   getTimelineEntry,
   openMailedLink,
@@ -9,10 +9,12 @@ import {
   sendByEmail,
 } from './support/estimateSteps';
 import { createEmail, expect, test } from './support/fixtures';
-
-function fillField(page, name, text) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
+import {
+  getButton,
+  getField,
+  signInWithCode,
+  submitBusinessSetup,
+} from './support/navigation';
 
 test('a new contractor is paid to the cent, from sign-in to net payout', async ({
   page,
@@ -20,23 +22,15 @@ test('a new contractor is paid to the cent, from sign-in to net payout', async (
   inbox,
   clientPage,
 }) => {
-  const ownerEmail = createEmail('sam');
   const clientEmail = createEmail('dana');
   await phone.launchApp();
 
-  await test.step('sign in', async () => {
-    await fillField(page, 'Work e-mail', ownerEmail);
-    const code = await inbox.readCode(ownerEmail, () =>
-      getButton(page, 'E-mail me a code').click(),
-    );
-    await fillField(page, 'Six-digit code', code);
-  });
+  await test.step('sign in', () =>
+    signInWithCode(page, inbox, createEmail('sam')));
 
   await test.step('set up the business and its payouts', async () => {
-    await fillField(page, 'Business name', 'Alder Floor & Tile');
-    await fillField(page, 'Business phone', '(503) 555-0142');
     await page.getByRole('radio', { name: 'My client covers it' }).click();
-    await getButton(page, 'Continue').click();
+    await submitBusinessSetup(page);
     await getButton(page, 'Set up payouts').click();
     await getButton(
       page.locator('iframe').contentFrame(),
@@ -47,16 +41,17 @@ test('a new contractor is paid to the cent, from sign-in to net payout', async (
 
   await test.step('write the estimate', async () => {
     await getButton(page, 'New estimate').click();
-    await fillField(page, 'Client name', 'Dana Whitfield');
-    await fillField(page, 'E-mail', clientEmail);
-    await fillField(page, 'Job title', 'Kitchen and hall floor');
+    await getField(page, 'Client name').fill('Dana Whitfield');
+    await getField(page, 'E-mail').fill(clientEmail);
+    await getField(page, 'Job title').fill('Kitchen and hall floor');
     await getButton(page, 'Continue').click();
     await getButton(page, 'Start blank').click();
-    await getButton(page, 'Add item').click();
-    await fillField(page, 'Description', 'Install vinyl plank');
-    await fillField(page, 'Quantity', '200');
-    await fillField(page, 'Unit price', '$5');
-    await getButton(page, 'Save item').click();
+    await addLineItem(page, {
+      description: 'Install vinyl plank',
+      unit: 'sq ft',
+      qty: '200',
+      unitPrice: '$5',
+    });
   });
 
   await test.step('send the proposal', async () => {

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { MemoryApi } from '../memoryApi/MemoryApi';
 import { renderApp } from './renderApp';
 
@@ -24,8 +24,9 @@ export async function renderEstimateScreen(
   return Object.assign(await renderApp({ server, routes }), { estimate });
 }
 
-/** Presses a control once it is enabled. */
-export async function pressControl(name, role = 'button') {
-  const findControl = () => screen.getByRole(role, { name, disabled: false });
-  await userEvent.press(await waitFor(findControl));
+/** Presses the control with `role` and `name` once it is enabled. */
+export async function pressControl(role, name) {
+  await userEvent.press(
+    await screen.findByRole(role, { name, disabled: false }),
+  );
 }

@@ -1,5 +1,6 @@
-import { getButton, openPreview } from '../support/estimateSteps';
+import { openPreview } from '../support/estimateSteps';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/navigation';
 
 test('sending a draft with no line items is blocked with a message', async ({
   page,

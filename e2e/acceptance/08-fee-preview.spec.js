@@ -1,9 +1,6 @@
-import {
-  getAmountRow,
-  getButton,
-  openPaymentForm,
-} from '../support/estimateSteps';
+import { getAmountRow, openPaymentForm } from '../support/estimateSteps';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/navigation';
 
 test.use({ businessFields: { feePayer: 'client' } });
 

@@ -1,9 +1,6 @@
-import {
-  getButton,
-  getTimelineEntry,
-  openEstimate,
-} from '../support/estimateSteps';
+import { getTimelineEntry, openEstimate } from '../support/estimateSteps';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/navigation';
 
 test('Request payment is unavailable on a viewed estimate', async ({
   page,

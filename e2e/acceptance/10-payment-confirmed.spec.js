@@ -1,10 +1,10 @@
 import {
-  getButton,
   getTimelineEntry,
   openEstimate,
   payByCreditCard,
 } from '../support/estimateSteps';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/navigation';
 import { formatBusinessTime } from '../support/time';
 
 test('a confirmed payment shows as paid, with its time on the timeline', async ({

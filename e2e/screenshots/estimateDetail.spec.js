@@ -1,11 +1,11 @@
 import {
   chooseAction,
-  getButton,
   getTimelineEntry,
   openEstimate,
   payRequest,
 } from '../support/estimateSteps';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/navigation';
 
 const KITCHEN_JOB = {
   discountAmt: 79.79,

@@ -1,9 +1,6 @@
-import {
-  getButton,
-  openEstimate,
-  openPaymentForm,
-} from '../support/estimateSteps';
+import { openEstimate, openPaymentForm } from '../support/estimateSteps';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/navigation';
 
 const KITCHEN_JOB = { lineItems: [{ qty: 475.2 }] };
 

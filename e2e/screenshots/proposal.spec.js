@@ -1,5 +1,6 @@
-import { getButton, getPreview, openPreview } from '../support/estimateSteps';
+import { getPreview, openPreview } from '../support/estimateSteps';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/navigation';
 import { drawPhotos } from '../support/phone';
 
 const PHOTO_COUNT = 4;

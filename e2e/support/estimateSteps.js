@@ -1,9 +1,7 @@
 // Steps that the contractor and the client take on an estimate, through what they see.
 import { expect } from '@playwright/test';
 
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: typeof name === 'string' });
-}
+import { getButton } from './navigation';
 
 /** The row that reads `name`, such as `You get $1,000.00`. */
 export function getAmountRow(page, name) {

@@ -1,7 +1,7 @@
 // Reads PDFs with Poppler's command-line tools.
 import { execFileSync } from 'node:child_process';
 
-import { getButton } from './estimateSteps';
+import { getButton } from './navigation';
 
 const WORD_PATTERN =
   /<word xMin="(.+?)" yMin="(.+?)" xMax="(.+?)" yMax="(.+?)">(.*?)<\/word>/g;

@@ -43,7 +43,7 @@ header { display: flex; align-items: center; padding-bottom: 18px; border-bottom
   width: 56px;
   margin-right: 16px;
   border-radius: 12px;
-  background: #5b3a21;
+  background: #111827;
   color: #fff;
   font-size: 18px;
   font-weight: 700;

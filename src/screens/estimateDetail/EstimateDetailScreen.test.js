@@ -1,16 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import {
-  pressControl,
-  renderEstimateScreen,
-} from '../../../dev/testKit/estimateScreens';
+import { renderEstimateScreen } from '../../../dev/testKit/estimateScreens';
+import { pressButton } from '../../../dev/testKit/userActions';
 
 const renderDetail = estimate => renderEstimateScreen(null, { estimate });
 const renderWithRequest = request =>
   renderDetail({ paymentRequests: [request] });
 
 async function chooseAction(name) {
-  await pressControl('More actions');
-  await pressControl(name);
+  await pressButton('More actions');
+  await pressButton(name);
 }
 
 describe('payments', () => {
@@ -36,7 +34,7 @@ describe('payments', () => {
       netPayout: 955.7,
     });
 
-    await pressControl(/Full total/);
+    await pressButton(/Full total/);
 
     expect(
       await screen.findByText(/preview showed \$29\.30.*confirmed \$44\.30/),
@@ -58,7 +56,7 @@ describe('payments', () => {
       paidAt: '2027-01-10T17:12:00Z',
     });
 
-    await pressControl(/Full total/);
+    await pressButton(/Full total/);
 
     expect(
       await screen.findByLabelText('Cost to you $29.30'),
@@ -68,8 +66,8 @@ describe('payments', () => {
   test('copies a request’s link', async () => {
     const { server, controls } = await renderWithRequest({});
 
-    await pressControl('Share payment link');
-    await pressControl('Copy link');
+    await pressButton('Share payment link');
+    await pressButton('Copy link');
 
     const [{ linkUrl }] = server.records.list('paymentRequest');
     expect(controls.getActivity('copyText')).toMatchObject([{ text: linkUrl }]);
@@ -79,9 +77,9 @@ describe('payments', () => {
     const { server } = await renderWithRequest({});
     server.refuseNext('cancelPaymentRequest', 409, 'payment_in_progress');
 
-    await pressControl(/Full total/);
-    await pressControl('Cancel request');
-    await pressControl('Yes, cancel it');
+    await pressButton(/Full total/);
+    await pressButton('Cancel request');
+    await pressButton('Yes, cancel it');
 
     expect(await screen.findByRole('alert')).toBeOnTheScreen();
   });
@@ -91,8 +89,8 @@ describe('actions', () => {
   test('Send again delivers by the chosen channel', async () => {
     const { server } = await renderDetail({ status: 'sent' });
 
-    await pressControl('Send again');
-    await pressControl(/Send by e-mail/);
+    await pressButton('Send again');
+    await pressButton(/Send by e-mail/);
 
     expect(await screen.findByText('Sent again by e-mail')).toBeOnTheScreen();
     expect(server.getRequestBodies('resendEstimate')).toEqual([
@@ -127,8 +125,8 @@ describe('actions', () => {
   test('Revise opens the next version in the editor', async () => {
     const { server } = await renderDetail({ status: 'expired' });
 
-    await pressControl('Revise');
-    await pressControl('Start new version');
+    await pressButton('Revise');
+    await pressButton('Start new version');
 
     expect(
       await screen.findByRole('button', { name: 'Preview PDF' }),
@@ -144,7 +142,7 @@ describe('actions', () => {
       await renderWithRequest({ status });
 
       await chooseAction(/Revise/);
-      await pressControl('New estimate for extra work');
+      await pressButton('New estimate for extra work');
 
       expect(await screen.findByLabelText('Job title')).toBeOnTheScreen();
     },
@@ -154,7 +152,7 @@ describe('actions', () => {
     const { server, estimate } = await renderDetail();
 
     await chooseAction(/Delete/);
-    await pressControl('Delete estimate');
+    await pressButton('Delete estimate');
 
     await waitFor(() =>
       expect(server.records.isDeleted(estimate.id)).toBe(true),

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { MemoryApi } from '../../../dev/memoryApi/MemoryApi';
 import { pressControl } from '../../../dev/testKit/estimateScreens';
+import { pressButton } from '../../../dev/testKit/userActions';
 import { renderApp } from '../../../dev/testKit/renderApp';
 
 const renderPolicy = options =>
@@ -18,8 +19,8 @@ test('both choices are worked through on 1,000.00', async () => {
 test('the owner saves the other payer', async () => {
   const { server } = await renderPolicy();
 
-  await pressControl(/My client covers it/, 'radio');
-  await pressControl('Save fee policy');
+  await pressControl('radio', /My client covers it/);
+  await pressButton('Save fee policy');
 
   await screen.findByText('Fee policy saved');
   expect(server.records.list('business')).toMatchObject([
@@ -31,8 +32,8 @@ test('a failed save is shown and keeps the choice', async () => {
   const { server } = await renderPolicy();
   server.refuseNext('updateFeePolicy', 503, 'service_unavailable');
 
-  await pressControl(/My client covers it/, 'radio');
-  await pressControl('Save fee policy');
+  await pressControl('radio', /My client covers it/);
+  await pressButton('Save fee policy');
 
   expect(await screen.findByRole('alert')).toBeOnTheScreen();
   expect(

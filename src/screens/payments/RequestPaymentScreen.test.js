@@ -1,9 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { BUSINESS_ID } from '../../../dev/memoryApi/defaults';
 import {
   pressControl,
   renderEstimateScreen,
 } from '../../../dev/testKit/estimateScreens';
+import { pressButton, typeInto } from '../../../dev/testKit/userActions';
 
 const CLIENT_PAYS = {
   business: { feePayer: 'client' },
@@ -13,11 +14,12 @@ const CLIENT_PAYS = {
 const renderForm = options => renderEstimateScreen('RequestPayment', options);
 const getSendButton = () =>
   screen.getByRole('button', { name: 'Send request' });
+const pressSend = () => pressControl('button', 'Send request');
 const listRequests = server => server.records.list('paymentRequest');
 
 async function typeFixedAmount(text) {
-  await pressControl('Fixed amount', 'radio');
-  await userEvent.type(screen.getByLabelText('Amount'), text);
+  await pressControl('radio', 'Fixed amount');
+  await typeInto('Amount', text);
 }
 
 describe('the preview', () => {
@@ -50,7 +52,7 @@ describe('the preview', () => {
   test('shows the bank figures when card is not allowed', async () => {
     await renderForm(CLIENT_PAYS);
 
-    await pressControl(/Credit card/, 'checkbox');
+    await pressControl('checkbox', /Credit card/);
 
     expect(screen.getByLabelText('Bank fee you pay −$5.00')).toBeOnTheScreen();
     expect(screen.getByLabelText('You get $995.00')).toBeOnTheScreen();
@@ -60,9 +62,9 @@ describe('the preview', () => {
     const { server } = await renderForm();
     await screen.findByText(/E-mails the link/);
     server.refuseNext('previewPaymentRequest', 503, 'service_unavailable');
-    await pressControl('Deposit', 'radio');
+    await pressControl('radio', 'Deposit');
 
-    await pressControl('Retry');
+    await pressButton('Retry');
 
     await waitFor(() => expect(getSendButton()).toBeEnabled());
   });
@@ -70,7 +72,7 @@ describe('the preview', () => {
   test('explains that a small fee exceeds the 3% limit', async () => {
     await renderForm(CLIENT_PAYS);
 
-    await pressControl(/^Card fee/);
+    await pressButton(/^Card fee/);
 
     expect(
       await screen.findByText(/more than the 3% that Visa/),
@@ -94,8 +96,8 @@ describe('Send request is unavailable', () => {
   test('without a method', async () => {
     await renderForm();
 
-    await pressControl(/Card/, 'checkbox');
-    await pressControl(/Bank debit/, 'checkbox');
+    await pressControl('checkbox', /Card/);
+    await pressControl('checkbox', /Bank debit/);
 
     expect(
       screen.getByText('Choose at least one way to pay'),
@@ -173,8 +175,8 @@ describe('sending', () => {
   test('requests the full total in two taps', async () => {
     const { server } = await renderEstimateScreen(null, CLIENT_PAYS);
 
-    await pressControl('Request payment');
-    await pressControl('Send request');
+    await pressButton('Request payment');
+    await pressSend();
 
     await screen.findByText('Request for $1,000.00 sent to dana@example.com');
     expect(listRequests(server)).toMatchObject([
@@ -184,12 +186,12 @@ describe('sending', () => {
 
   test('asks the owner before passing on an undisclosed fee', async () => {
     const { server } = await renderForm();
-    await pressControl(/My client/, 'radio');
+    await pressControl('radio', /My client/);
 
-    await pressControl('Send request');
+    await pressSend();
     await screen.findByText('The proposal didn’t mention a fee');
     expect(listRequests(server)).toEqual([]);
-    await pressControl('Send with the fee');
+    await pressButton('Send with the fee');
 
     await waitFor(() =>
       expect(listRequests(server)).toMatchObject([{ feePayer: 'client' }]),
@@ -201,10 +203,10 @@ describe('sending', () => {
     await screen.findByText(/E-mails the link/);
     server.sockets.clear();
     server.dropNextResponse('createPaymentRequest');
-    await pressControl('Send request');
+    await pressSend();
     await screen.findByText(/We didn’t hear back/);
 
-    await pressControl('Send request');
+    await pressSend();
 
     await screen.findByText(/Request for \$1,000\.00 sent/);
     const [first, second] = server.getRequestBodies('createPaymentRequest');
@@ -218,7 +220,7 @@ describe('sending', () => {
     server.sockets.clear();
     server.records.update('business', BUSINESS_ID, { feePayer: 'contractor' });
 
-    await pressControl('Send request');
+    await pressSend();
 
     expect(await screen.findByText(/The amounts changed/)).toBeOnTheScreen();
     expect(screen.getByLabelText('You get $970.70')).toBeOnTheScreen();
@@ -231,7 +233,7 @@ describe('sending', () => {
       estimate: { client: { phone } },
     });
 
-    await pressControl('Send request');
+    await pressSend();
 
     await waitFor(() =>
       expect(controls.getActivity('composeSms')).toHaveLength(1),

@@ -1,8 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import {
-  pressControl,
-  renderEstimateScreen,
-} from '../../../dev/testKit/estimateScreens';
+import { renderEstimateScreen } from '../../../dev/testKit/estimateScreens';
+import { pressButton } from '../../../dev/testKit/userActions';
 
 const renderPreview = (estimate, options) =>
   renderEstimateScreen('ProposalPreview', {
@@ -11,8 +9,8 @@ const renderPreview = (estimate, options) =>
   });
 
 async function sendBy(channelLabel) {
-  await pressControl('Send');
-  await pressControl(channelLabel);
+  await pressButton('Send');
+  await pressButton(channelLabel);
 }
 
 test('sending by e-mail leads to the timeline', async () => {
@@ -56,7 +54,7 @@ test('Send asks for the notification permission, and proceeds without it', async
 test('a channel without an address is unavailable', async () => {
   await renderPreview();
 
-  await pressControl('Send');
+  await pressButton('Send');
 
   expect(
     await screen.findByRole('button', {
@@ -68,9 +66,9 @@ test('a channel without an address is unavailable', async () => {
 test('flagged items need a confirmation', async () => {
   await renderPreview({ lineItems: [{ aiUnsure: true }, { aiUnsure: true }] });
 
-  await pressControl('Send');
+  await pressButton('Send');
   await screen.findByText('2 items still flagged');
-  await pressControl('Send anyway');
+  await pressButton('Send anyway');
 
   expect(await screen.findByText('Send to Dana Whitfield')).toBeOnTheScreen();
 });
@@ -81,8 +79,8 @@ test.each([
 ])('a refusal offers "%s" in the editor', async (remedy, estimate) => {
   await renderPreview(estimate);
 
-  await pressControl('Send');
-  await pressControl(remedy);
+  await pressButton('Send');
+  await pressButton(remedy);
 
   expect(
     await screen.findByRole('button', { name: 'Preview PDF' }),
@@ -119,7 +117,7 @@ test('offline, Send needs a connection and Save PDF works', async () => {
   const phone = await renderPreview();
   await phone.setOnline(false);
 
-  await pressControl('Save PDF');
+  await pressButton('Save PDF');
 
   await waitFor(() =>
     expect(phone.controls.getActivity('shareFile')).toMatchObject([
