@@ -28,6 +28,14 @@ const (
 	ScenarioLateCapture Scenario = "late_capture"
 )
 
+// GetMethod returns the method of the checkout that a client opens to pay by this scenario.
+func (s Scenario) GetMethod() model.PaymentMethod {
+	if s == ScenarioBankDebit {
+		return model.MethodBankDebit
+	}
+	return model.MethodCard
+}
+
 // SetPayoutReady enables or restricts the account, as onboarding and risk reviews do.
 func (p *Processor) SetPayoutReady(accountRef string, isReady bool) error {
 	return p.updateState(func(s *state) error {
