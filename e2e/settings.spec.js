@@ -35,7 +35,7 @@ test('a logo from the camera is uploaded', async ({ page, business }) => {
 
 test('signing out lasts across a restart', async ({ page, phone }) => {
   await getButton(page, 'Sign out').click();
-  await pressInSheet(page, 'Sign out');
+  await pressInSheet(page, 'Sign out of this phone');
   await expect(getHeading(page, 'Sign in')).toBeVisible();
 
   await phone.restartApp();

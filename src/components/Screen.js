@@ -9,7 +9,7 @@ import { makeStyles, spacing } from '../theme';
 import { Header } from './Header';
 
 // Space under the caret for the rest of the focused field and its error.
-const CARET_CLEARANCE = 56;
+const DEFAULT_CARET_CLEARANCE = 56;
 
 /**
  * A header, a body, and a footer that stays above the keyboard.
@@ -19,12 +19,13 @@ const CARET_CLEARANCE = 56;
  * @param {import('react').ReactNode} [props.footer]
  * @param {boolean} [props.isScrollable] false gives an unpadded body, for a list or a web view
  * @param {import('react').Ref} [props.scrollRef]
+  * @param {number} [props.caretClearance] points kept visible under the caret
  * @param {object} [props.contentStyle]
  */
 export function Screen({
   header,
   footer,
-  isScrollable = true,
+  isScrollable = true, caretClearance = DEFAULT_CARET_CLEARANCE,
   scrollRef,
   contentStyle,
   children,
@@ -45,7 +46,7 @@ export function Screen({
         <KeyboardAwareScrollView
           ref={scrollRef}
 
-          bottomOffset={heightAboveKeyboard + CARET_CLEARANCE}
+          bottomOffset={heightAboveKeyboard + caretClearance}
           keyboardShouldPersistTaps="handled"
           style={styles.body}
           contentContainerStyle={styles.scrollContent}

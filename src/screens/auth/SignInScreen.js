@@ -21,6 +21,7 @@ import {
 } from '../../store/session';
 import { makeStyles, radii, spacing } from '../../theme';
 
+const FIELD_AND_BUTTON_HEIGHT = 120;
 const EMAIL_RULES = createEmailRules({
   required: 'Enter your e-mail address.',
 });
@@ -42,7 +43,7 @@ export function SignInScreen({ navigation }) {
   return (
     <Screen
       header={<HeaderSurface isRounded={false} />}
-      contentStyle={styles.content}
+      caretClearance={FIELD_AND_BUTTON_HEIGHT} contentStyle={styles.content}
     >
       <View style={styles.hero}>
         <Mark />

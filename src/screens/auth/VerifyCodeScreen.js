@@ -98,8 +98,7 @@ export function VerifyCodeScreen({ route }) {
           Check your e-mail
         </Text>
         <Text color="textMuted">
-          We sent a code to <Text variant="bodyStrong">{email}</Text>. It works
-          for 10 minutes.
+          We sent a code, good for 10 minutes, to{'\n'}<Text variant="bodyStrong">{email}</Text>
         </Text>
       </Column>
       <TextField

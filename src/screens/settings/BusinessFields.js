@@ -49,14 +49,15 @@ export function parseBusinessFormValues(values) {
   };
 }
 
-/** @param {{form: import('react-hook-form').UseFormReturn, isReadOnly?: boolean}} props */
-export function BusinessFields({ form, isReadOnly = false }) {
-  const bindField = name => ({
-    control: form.control,
-    name,
-    rules: RULES[name],
-    readOnly: isReadOnly,
-  });
+function createFieldBinder({ form, isReadOnly = false }) {
+  return name => ({ control: form.control, name, rules: RULES[name], readOnly: isReadOnly });
+}
+
+/** @typedef {{form: import('react-hook-form').UseFormReturn, isReadOnly?: boolean}} FieldGroupProps */
+
+/** @param {FieldGroupProps} props */
+export function BusinessContactFields({ form, isReadOnly }) {
+  const bindField = createFieldBinder({ form, isReadOnly });
   return (
     <Column gap={spacing.gutter}>
       <FormField
@@ -70,10 +71,16 @@ export function BusinessFields({ form, isReadOnly = false }) {
       <FormField
         {...bindField('phone')}
         {...PHONE_FIELD_PROPS}
-        {...getNextFieldProps(form, 'licenseNo')}
+        enterKeyHint="done"
         label="Business phone"
-        autoComplete="tel"
-      />
+        autoComplete="tel" />
+</Column>);
+}
+
+/** @param {FieldGroupProps} props */
+export function ProposalDefaultFields({ form, isReadOnly }) {
+  const bindField = createFieldBinder({ form, isReadOnly });
+  return (<Column gap={spacing.gutter}>
       <FormField
         {...bindField('licenseNo')}
         {...getNextFieldProps(form, 'taxRatePct')}

@@ -18,8 +18,7 @@ import { useFormDraft } from '../../store/useFormDraft';
 import { spacing } from '../../theme';
 import { RestoredDraftNotice } from '../forms/RestoredDraftNotice';
 import { SaveButton } from '../forms/SaveButton';
-import {
-  BusinessFields,
+import { BusinessContactFields, ProposalDefaultFields,
   getBusinessFormValues,
   parseBusinessFormValues,
 } from './BusinessFields';
@@ -68,7 +67,8 @@ export function BusinessProfileScreen({ navigation }) {
         />
       )}
       <RestoredDraftNotice form={form} draft={draft} />
-      <BusinessFields form={form} isReadOnly={!isOwner} />
+      <BusinessContactFields form={form} isReadOnly={!isOwner} />
+<ProposalDefaultFields form={form} isReadOnly={!isOwner} />
     </Screen>
   );
 }

@@ -66,7 +66,7 @@ export function LogoPicker({
         <ListRow
           title={hasLogo ? 'Change logo' : 'Add your logo'}
           titleColor={disabledReason ? 'textMuted' : 'primary'}
-          subtitle={disabledReason || 'It goes on your proposals and e-mails.'}
+          subtitle={disabledReason || 'It goes on every proposal.'}
           leading={
             isMonogramShown ? (
               <Avatar

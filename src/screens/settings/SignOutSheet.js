@@ -22,7 +22,11 @@ export function SignOutSheet(sheetProps) {
           ? undefined
           : 'This clears Chalkline from this phone. Your work will be there when you sign in again.'
       }
-      confirmLabel={hasUnsentChanges ? 'Sign out and lose changes' : 'Sign out'}
+      confirmLabel={
+        hasUnsentChanges
+          ? 'Sign out and lose changes'
+          : 'Sign out of this phone'
+      }
       cancelLabel="Stay signed in"
       isDestructive={hasUnsentChanges}
       isLoading={action.isPending}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -13,8 +13,7 @@ import { useFormDraft } from '../../store/useFormDraft';
 import { spacing } from '../../theme';
 import { FeePayerChoice } from '../feePolicy/FeePayerChoice';
 import { SaveButton } from '../forms/SaveButton';
-import {
-  BusinessFields,
+import { BusinessContactFields, ProposalDefaultFields,
   getBusinessFormValues,
   parseBusinessFormValues,
 } from '../settings/BusinessFields';
@@ -61,18 +60,16 @@ export function BusinessSetupScreen({ navigation }) {
       contentStyle={styles.content}
       extension={
         <Text color="onHeaderMuted" align="center">
-          A name and a phone are all you need to start.
+          All you need is a name and a phone.
         </Text>
       }
       footer={<SaveButton title="Continue" form={form} action={creation} />}
     >
       <LogoPicker businessName={name} uri={logo?.uri} onChange={setLogo} />
-      <BusinessFields form={form} />
-      <FeePayerChoice
-        value={feePayer.value}
-        onChange={feePayer.onChange}
-        rates={account}
-      />
+      <BusinessContactFields form={form} />
+<View style={styles.feePolicy}><FeePayerChoice value={feePayer.value} onChange={feePayer.onChange} rates={account} /></View>
+<Text role="heading" variant="metric">On your proposals</Text>
+<ProposalDefaultFields form={form} />
       {isFirstScreen && (
         <Button
           title="Joining a team instead?"
@@ -85,4 +82,4 @@ export function BusinessSetupScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.gutter } });
+const styles = StyleSheet.create({ content: { gap: spacing.gutter }, feePolicy: { marginVertical: spacing.gap } });

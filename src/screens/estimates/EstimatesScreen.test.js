@@ -1,0 +1,76 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { MemoryApi } from '../../../dev/memoryApi/MemoryApi';
+import { renderApp } from '../../../dev/testKit/renderApp';
+import {
+  typeInto,
+  pressButton,
+  
+} from '../../../dev/testKit/userActions';
+import { getEstimateRouteName } from './estimateRoute';
+
+const SEARCH_LABEL = 'Search client, job or number';
+
+function createServer() {
+  const server = new MemoryApi();
+  server.addEstimate({
+    number: 1041,
+    title: 'Backsplash',
+    client: { name: 'Linh Nguyễn' },
+    lineItems: [{}],
+  });
+  server.addEstimate({
+    number: 1042,
+    title: 'Oak refinish',
+    status: 'viewed',
+    client: { name: 'Marcus Oyelaran' },
+    lineItems: [{}],
+  });
+  return server;
+}
+
+function expectListedJobs(expected) {
+  return waitFor(() =>
+    expect(
+      screen.queryAllByText(/^#\d+ · /).map(text => text.props.children),
+    ).toEqual(expected),
+  );
+}
+
+test.each(['nguyen', 'BACKSPLASH', '#1041', 'linh back'])(
+  'searching for "%s" finds the one estimate',
+  async query => {
+    await renderApp({ server: createServer(), route: 'Estimates' });
+
+    await typeInto(SEARCH_LABEL, query);
+
+    await expectListedJobs(['#1041 · Backsplash']);
+  },
+);
+
+test('a count on Home opens the list with its filter', async () => {
+  await renderApp({ server: createServer() });
+
+  await pressButton('Sent: 1, $100');
+
+  await expectListedJobs(['#1042 · Oak refinish']);
+  expect(screen.getByRole('radio', { name: 'Sent' })).toBeChecked();
+});
+
+test('"Show all" clears both the search and the filter', async () => {
+  await renderApp({ server: createServer(), route: 'Estimates' });
+  await userEvent.press(await screen.findByRole('radio', { name: 'Drafts' }));
+  await typeInto(SEARCH_LABEL, 'marcus');
+
+  await pressButton('Show all');
+
+  await expectListedJobs(['#1042 · Oak refinish', '#1041 · Backsplash']);
+});
+
+test.each([
+  [{ status: 'draft', total: 0, scopeText: '' }, 'Capture'],
+  [{ status: 'draft', total: 0, scopeText: 'Tile the hall.' }, 'Editor'],
+  [{ status: 'draft', total: 100, scopeText: '' }, 'Editor'],
+  [{ status: 'sent', total: 100, scopeText: '' }, 'EstimateDetail'],
+])('%j opens in %s', (estimate, expected) => {
+  expect(getEstimateRouteName(estimate)).toBe(expected);
+});
