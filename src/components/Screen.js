@@ -19,13 +19,14 @@ const DEFAULT_CARET_CLEARANCE = 56;
  * @param {import('react').ReactNode} [props.footer]
  * @param {boolean} [props.isScrollable] false gives an unpadded body, for a list or a web view
  * @param {import('react').Ref} [props.scrollRef]
-  * @param {number} [props.caretClearance] points kept visible under the caret
+ * @param {number} [props.caretClearance] points kept visible under the caret
  * @param {object} [props.contentStyle]
  */
 export function Screen({
   header,
   footer,
-  isScrollable = true, caretClearance = DEFAULT_CARET_CLEARANCE,
+  isScrollable = true,
+  caretClearance = DEFAULT_CARET_CLEARANCE,
   scrollRef,
   contentStyle,
   children,

@@ -43,7 +43,8 @@ export function SignInScreen({ navigation }) {
   return (
     <Screen
       header={<HeaderSurface isRounded={false} />}
-      caretClearance={FIELD_AND_BUTTON_HEIGHT} contentStyle={styles.content}
+      caretClearance={FIELD_AND_BUTTON_HEIGHT}
+      contentStyle={styles.content}
     >
       <View style={styles.hero}>
         <Mark />

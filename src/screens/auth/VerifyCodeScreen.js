@@ -98,7 +98,8 @@ export function VerifyCodeScreen({ route }) {
           Check your e-mail
         </Text>
         <Text color="textMuted">
-          We sent a code, good for 10 minutes, to{'\n'}<Text variant="bodyStrong">{email}</Text>
+          We sent a code, good for 10 minutes, to{'\n'}
+          <Text variant="bodyStrong">{email}</Text>
         </Text>
       </Column>
       <TextField

@@ -1,11 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { MemoryApi } from '../../../dev/memoryApi/MemoryApi';
 import { renderApp } from '../../../dev/testKit/renderApp';
-import {
-  typeInto,
-  pressButton,
-  
-} from '../../../dev/testKit/userActions';
+import { typeInto, pressButton } from '../../../dev/testKit/userActions';
 import { getEstimateRouteName } from './estimateRoute';
 
 const SEARCH_LABEL = 'Search client, job or number';

@@ -50,7 +50,12 @@ export function parseBusinessFormValues(values) {
 }
 
 function createFieldBinder({ form, isReadOnly = false }) {
-  return name => ({ control: form.control, name, rules: RULES[name], readOnly: isReadOnly });
+  return name => ({
+    control: form.control,
+    name,
+    rules: RULES[name],
+    readOnly: isReadOnly,
+  });
 }
 
 /** @typedef {{form: import('react-hook-form').UseFormReturn, isReadOnly?: boolean}} FieldGroupProps */
@@ -73,14 +78,17 @@ export function BusinessContactFields({ form, isReadOnly }) {
         {...PHONE_FIELD_PROPS}
         enterKeyHint="done"
         label="Business phone"
-        autoComplete="tel" />
-</Column>);
+        autoComplete="tel"
+      />
+    </Column>
+  );
 }
 
 /** @param {FieldGroupProps} props */
 export function ProposalDefaultFields({ form, isReadOnly }) {
   const bindField = createFieldBinder({ form, isReadOnly });
-  return (<Column gap={spacing.gutter}>
+  return (
+    <Column gap={spacing.gutter}>
       <FormField
         {...bindField('licenseNo')}
         {...getNextFieldProps(form, 'taxRatePct')}

@@ -18,7 +18,9 @@ import { useFormDraft } from '../../store/useFormDraft';
 import { spacing } from '../../theme';
 import { RestoredDraftNotice } from '../forms/RestoredDraftNotice';
 import { SaveButton } from '../forms/SaveButton';
-import { BusinessContactFields, ProposalDefaultFields,
+import {
+  BusinessContactFields,
+  ProposalDefaultFields,
   getBusinessFormValues,
   parseBusinessFormValues,
 } from './BusinessFields';
@@ -68,7 +70,7 @@ export function BusinessProfileScreen({ navigation }) {
       )}
       <RestoredDraftNotice form={form} draft={draft} />
       <BusinessContactFields form={form} isReadOnly={!isOwner} />
-<ProposalDefaultFields form={form} isReadOnly={!isOwner} />
+      <ProposalDefaultFields form={form} isReadOnly={!isOwner} />
     </Screen>
   );
 }

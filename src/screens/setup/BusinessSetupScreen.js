@@ -13,7 +13,9 @@ import { useFormDraft } from '../../store/useFormDraft';
 import { spacing } from '../../theme';
 import { FeePayerChoice } from '../feePolicy/FeePayerChoice';
 import { SaveButton } from '../forms/SaveButton';
-import { BusinessContactFields, ProposalDefaultFields,
+import {
+  BusinessContactFields,
+  ProposalDefaultFields,
   getBusinessFormValues,
   parseBusinessFormValues,
 } from '../settings/BusinessFields';
@@ -67,9 +69,17 @@ export function BusinessSetupScreen({ navigation }) {
     >
       <LogoPicker businessName={name} uri={logo?.uri} onChange={setLogo} />
       <BusinessContactFields form={form} />
-<View style={styles.feePolicy}><FeePayerChoice value={feePayer.value} onChange={feePayer.onChange} rates={account} /></View>
-<Text role="heading" variant="metric">On your proposals</Text>
-<ProposalDefaultFields form={form} />
+      <View style={styles.feePolicy}>
+        <FeePayerChoice
+          value={feePayer.value}
+          onChange={feePayer.onChange}
+          rates={account}
+        />
+      </View>
+      <Text role="heading" variant="metric">
+        On your proposals
+      </Text>
+      <ProposalDefaultFields form={form} />
       {isFirstScreen && (
         <Button
           title="Joining a team instead?"
@@ -82,4 +92,7 @@ export function BusinessSetupScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.gutter }, feePolicy: { marginVertical: spacing.gap } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.gutter },
+  feePolicy: { marginVertical: spacing.gap },
+});
