@@ -1,17 +1,16 @@
 import { createStore } from '../../src/store/createStore';
 import { startSession, stopSession } from '../../src/store/sessionLifecycle';
-import { createTestDevice } from '../testDevice/createTestDevice';
 
 /** The app without its screens: the real store, sync engine and SQLite on a test device. */
 export class TestPhone {
   store = null;
 
   /**
-   * @param {Parameters<typeof createTestDevice>[0]} transport
+   * @param {{device: import('../../src/device/types').Device, controls: object}} testDevice
    * @param {string} apiUrl
    */
-  constructor(transport, apiUrl) {
-    Object.assign(this, createTestDevice(transport), { apiUrl });
+  constructor({ device, controls }, apiUrl) {
+    Object.assign(this, { device, controls, apiUrl });
   }
 
   dispatch = action => this.store.dispatch(action);

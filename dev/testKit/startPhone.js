@@ -1,5 +1,6 @@
 import { SESSION_TOKEN } from '../memoryApi/accountHandlers';
 import { API_URL, MemoryApi } from '../memoryApi/MemoryApi';
+import { createTestDevice } from '../testDevice/createTestDevice';
 import { TestPhone } from './TestPhone';
 
 const startedPhones = [];
@@ -38,7 +39,8 @@ export async function startPhone({
   prepare,
   waitsForSync = true,
 } = {}) {
-  const phone = Object.assign(new TestPhone(server, API_URL), { server });
+  const phone = new TestPhone(createTestDevice(server), API_URL);
+  phone.server = server;
   startedPhones.push(phone);
   if (isSignedIn) {
     await phone.device.keychain.setToken(SESSION_TOKEN);

@@ -1,12 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { MemoryApi } from '../../../dev/memoryApi/MemoryApi';
 import { Refusal } from '../../../dev/memoryApi/Refusal';
 import { renderApp } from '../../../dev/testKit/renderApp';
+import { pressButton } from '../../../dev/testKit/userActions';
 import { createClient, selectClients, updateClient } from '../../store/clients';
 import { updateEstimate } from '../../store/estimates';
-
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 async function renderRejectedClient() {
   const phone = await renderApp();
