@@ -44,11 +44,11 @@ func repeatChange(count int, newChange func() api.Change) []api.Change {
 }
 
 // requireRefusal pushes change alone, and fails the test unless it is refused with expected.
-func requireRefusal(t *testing.T, user *testkit.User, change api.Change, expected apperror.Code) *apperror.Error {
+func requireRefusal(t *testing.T, user *testkit.User, change api.Change, expected apperror.Code) apperror.Error {
 	t.Helper()
 	result := user.Push(change).Results[0]
 	require.NotNil(t, result.Error, "the change was applied")
 	require.Equal(t, expected, result.Error.Code, result.Error.Message)
 	require.Equal(t, expected.HTTPStatus(), result.StatusCode)
-	return result.Error
+	return *result.Error
 }
