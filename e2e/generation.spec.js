@@ -138,7 +138,7 @@ for (const [choice, expectedLineCount] of [
     const draft = await business.createDraft();
     await phone.launchApp(business.owner);
     await openEstimate(page, draft);
-    await getButton(page, /captures/i).click();
+    await getButton(page, /^Kitchen and hall floor/).click();
     await addNote(page, TEXT_CAPTURE.text);
 
     await getButton(page, 'Generate estimate').click();

@@ -1,17 +1,17 @@
+import { SAMPLE_L_SHAPED_ROOM } from '../../dev/standIns/sampleLShapedRoom';
 import {
   addLibraryPhotos,
   addMeasurement,
   addNote,
   addVoiceNote,
   fillRoom,
-  L_SHAPED_ROOM,
   launchCapture,
   scanRoom,
   setAssistantBehavior,
   TEXT_CAPTURE,
 } from '../support/captureSteps';
 import { createRoom } from '../support/editorSteps';
-import { openEstimate } from '../support/estimateSteps';
+import { openPreview, sendByEmail } from '../support/estimateSteps';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, pressInSheet } from '../support/navigation';
 
@@ -162,7 +162,7 @@ test('measuring', async ({ page, phone, business, captureScreen }) => {
   await captureScreen('measure-value');
 
   await getButton(page, 'Back').click();
-  await phone.setRoomGeometry(L_SHAPED_ROOM);
+  await phone.setRoomGeometry(SAMPLE_L_SHAPED_ROOM);
   await getButton(page, 'Scan room').click();
   await captureScreen('room-scan-not-rectangular');
 });
@@ -184,9 +184,9 @@ test('read-only captures', async ({ page, phone, business, captureScreen }) => {
     widthFt: 10,
   });
   await createRoom(business, draft, { name: 'Hall', lengthFt: 4, widthFt: 12 });
-  await business.sendDraft(draft);
   await phone.launchApp(business.owner);
-  await openEstimate(page, draft);
+  await openPreview(page, draft);
+  await sendByEmail(page);
   await getButton(page, /^Job notes and photos/).click();
   await captureScreen('capture-read-only');
 });

@@ -39,7 +39,7 @@ test('failed generation', async ({ page, phone, business, captureScreen }) => {
 
 test('replace or add', async ({ page, phone, business, captureScreen }) => {
   await launchEditor({ page, phone, business });
-  await getButton(page, /captures/i).click();
+  await getButton(page, /^Kitchen and hall floor/).click();
   await addNote(page, TEXT_CAPTURE.text);
   await getButton(page, 'Generate estimate').click();
   await captureScreen('generate-replace-or-add');

@@ -5,26 +5,6 @@ import { sendRequest } from './account';
 import { openEstimate } from './estimateSteps';
 import { getButton, getField, getHeading, pressInSheet } from './navigation';
 
-const METERS_PER_FOOT = 0.3048;
-const L_SHAPE_CORNERS = [
-  [0, 0],
-  [16, 0],
-  [16, 6],
-  [10, 6],
-  [10, 12],
-  [0, 12],
-].map(([x, y]) => ({ x: x * METERS_PER_FOOT, y: y * METERS_PER_FOOT }));
-
-/** The scan of a 156 sq ft floor inside a rectangle of 16 × 12 ft. */
-export const L_SHAPED_ROOM = {
-  walls: L_SHAPE_CORNERS.map((start, index) => ({
-    start,
-    end: L_SHAPE_CORNERS[(index + 1) % L_SHAPE_CORNERS.length],
-    height: 8 * METERS_PER_FOOT,
-  })),
-  openings: [],
-};
-
 /** The price of each of the fixed assistant's lines, except `Level subfloor`. */
 export const FLOORING_PRICES = [
   { name: 'Remove existing tile', unit: 'sqft', unitPrice: 2.75 },

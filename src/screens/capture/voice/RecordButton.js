@@ -35,7 +35,6 @@ export function RecordButton({ isHeld, onHold, onLock, onRelease }) {
   }
 
   const gesture = usePanGesture({
-    testID: 'record',
     runOnJS: true,
     minDistance: 0,
     onBegin: () => {
