@@ -1,5 +1,9 @@
 import { MemoryApi } from '../../dev/memoryApi/MemoryApi';
-import { startPhone } from '../../dev/testKit/startPhone';
+import {
+  listPushedChanges,
+  reconnect,
+  startOfflinePhone,
+} from '../../dev/testKit/syncSteps';
 import { createClient, selectClient, updateClient } from '../store/clients';
 import {
   createEstimate,
@@ -7,21 +11,11 @@ import {
   selectEstimate,
 } from '../store/estimates';
 import { addLineItems, updateLineItem } from '../store/lineItems';
-import { selectWaitingChangeCount, synchronize } from '../store/syncStatus';
+import { selectWaitingChangeCount } from '../store/syncStatus';
+import { runInWorkspace } from '../store/thunkHelpers';
 
 const TOM = { name: 'Tom Becker', phone: '555-0100' };
 const TILE = { description: 'Tile', qty: 2, unit: 'ea', unitPrice: 50 };
-
-async function startOfflinePhone(server) {
-  const phone = await startPhone({ server });
-  phone.controls.setOnline(false);
-  return phone;
-}
-
-async function reconnect(phone) {
-  phone.controls.setOnline(true);
-  await phone.dispatch(synchronize());
-}
 
 async function writeEstimate({ dispatch }) {
   const clientId = await dispatch(createClient(TOM));
@@ -31,9 +25,6 @@ async function writeEstimate({ dispatch }) {
   const [lineId] = await dispatch(addLineItems({ estimateId, items: [TILE] }));
   return { estimateId, lineId };
 }
-
-const listPushedChanges = ({ server }) =>
-  server.getRequestBodies('pushChanges').flatMap(body => body.changes);
 
 test('an offline estimate has local totals and no number', async () => {
   const phone = await startOfflinePhone();
@@ -108,7 +99,9 @@ test('a write that SQLite refuses is reported and never shown', async () => {
   const server = new MemoryApi();
   const { id } = server.records.create('client', TOM);
   const phone = await startOfflinePhone(server);
-  const { database } = phone.dispatch((d, g, services) => services.workspace);
+  const database = await phone.dispatch(
+    runInWorkspace(workspace => workspace.database),
+  );
   jest.spyOn(database, 'executeBatch').mockRejectedValueOnce(new Error('full'));
 
   await expect(

@@ -1,6 +1,6 @@
-import { CodedError, isRejection } from '../api/CodedError';
+import { isRejection } from '../api/CodedError';
 import { isPushable } from './changes';
-import { applyPushResult, isRetryableResult } from './pushResults';
+import { applyPushResult } from './pushResults';
 
 const MAX_BATCH_COUNT = 500;
 // A character is at most 3 bytes of UTF-8, so a batch stays under the 2 MB body limit.
@@ -26,10 +26,10 @@ function selectBatch(changes, maxCount) {
 }
 
 /** Commits the `sent` state before the request, so that it also holds after a crash. */
-async function startBatch(replica, maxCount) {
+async function startBatch(replica, maxCount, isDue) {
   let batch, hasMore;
   await replica.commit(({ changes }) => {
-    const pushableChanges = changes.filter(isPushable);
+    const pushableChanges = changes.filter(isDue);
     batch = selectBatch(pushableChanges, maxCount);
     hasMore = batch.length < pushableChanges.length;
     const queuedChanges = new Set(batch.filter(c => c.state === 'queued'));
@@ -54,13 +54,6 @@ async function sendBatch(replica, api, batch) {
     changes: batch.map(toWireChange),
   });
   await saveResult(replica, pushResult);
-  const retryableResult = pushResult.results.find(isRetryableResult);
-  if (retryableResult) {
-    throw new CodedError(
-      'service_unavailable',
-      `change ${retryableResult.changeId} answered ${retryableResult.statusCode}`,
-    );
-  }
 }
 
 /**
@@ -70,14 +63,19 @@ async function sendBatch(replica, api, batch) {
  * @param {import('../api/createApi').Api} api
  */
 export async function pushChanges(replica, api) {
+  // A change whose own result is a 5xx waits for the next run, without holding up the rest.
+  const answeredIds = new Set();
+  const isDue = change =>
+    isPushable(change) && !answeredIds.has(change.changeId);
   let maxCount = MAX_BATCH_COUNT;
-  while (replica.view.changes.some(isPushable)) {
-    const { batch, hasMore } = await startBatch(replica, maxCount);
+  while (replica.view.changes.some(isDue)) {
+    const { batch, hasMore } = await startBatch(replica, maxCount, isDue);
     if (batch.length === 0) {
       return;
     }
     try {
       await replica.trackRequest(batch, () => sendBatch(replica, api, batch));
+      batch.forEach(({ changeId }) => answeredIds.add(changeId));
       if (!hasMore) {
         return;
       }

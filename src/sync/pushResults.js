@@ -35,7 +35,7 @@ function isApplied(change, { statusCode, error }) {
 }
 
 /** Whether the result leaves its change to be sent again. */
-export function isRetryableResult({ statusCode, error }) {
+function isRetryableResult({ statusCode, error }) {
   return statusCode !== 200 && !isRejection({ statusCode, code: error?.code });
 }
 
