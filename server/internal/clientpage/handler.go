@@ -67,6 +67,8 @@ func (h *Handler) RegisterRoutes(router *echo.Echo) {
 	get("/p/:token/payments/:id", h.showPayment)
 	post("/p/:token/payments/:id/checkout", h.startCheckout)
 
+	get("/p/*", func(echo.Context) error { return echo.ErrNotFound })
+
 	// A refused form leaves the browser at the form's action, from where it may be reloaded.
 	get("/p/:token/accept", h.showProposal)
 	get("/p/:token/decline", h.showProposal)
