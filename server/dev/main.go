@@ -4,7 +4,6 @@ package main
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"log/slog"
 	"net"
@@ -13,16 +12,16 @@ import (
 	"path/filepath"
 	"strconv"
 	"syscall"
-	"time"
 
+	"github.com/labstack/echo/v4"
+
+	"chalkline/server/dev/demo"
 	"chalkline/server/dev/fakeprocessor"
 	"chalkline/server/dev/inbox"
 	"chalkline/server/dev/sqlcount"
 	"chalkline/server/internal/app"
 	"chalkline/server/internal/model"
 	"chalkline/server/internal/payment"
-
-	"github.com/labstack/echo/v4"
 )
 
 func main() {
@@ -50,12 +49,13 @@ func run() error {
 		return err
 	}
 
+	clock := &demo.Clock{}
 	processor, err := fakeprocessor.New(fakeprocessor.Options{
 		PublicURL:  settings.PublicURL,
 		WebhookURL: "http://" + listener.Addr().String() + payment.WebhookPath,
 		StatePath:  filepath.Join(settings.stateDirectory, "processor.json"),
 		Rates:      model.FeeRates(settings.FeeRates),
-		Now:        time.Now,
+		Now:        clock.Now,
 	})
 	if err != nil {
 		return err
@@ -63,7 +63,7 @@ func run() error {
 	options := app.Options{
 		Config:      settings.Config,
 		Logger:      slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.logLevel})),
-		Now:         time.Now,
+		Now:         clock.Now,
 		Processor:   processor,
 		QueryTracer: sqlcount.Tracer{},
 	}
@@ -73,6 +73,13 @@ func run() error {
 	if err != nil {
 		return err
 	}
+	defer server.Close()
+	if settings.hasDemoData {
+		// Ctrl-C must not leave half a business, which would count as seeded.
+		if err := demo.Seed(context.WithoutCancel(ctx), server, processor, clock); err != nil {
+			return err
+		}
+	}
 	server.Router.Use(sqlcount.Middleware)
 	server.Router.Any(fakeprocessor.PathPrefix+"*", echo.WrapHandler(processor))
 	testInbox.RegisterRoutes(server.Router)
@@ -80,5 +87,5 @@ func run() error {
 	go processor.Run(ctx)
 
 	fmt.Printf("Server: %s\nInbox:  %s/dev/inbox\n", settings.PublicURL, settings.PublicURL)
-	return errors.Join(server.Run(ctx, listener), server.Close())
+	return server.Run(ctx, listener)
 }

@@ -21,6 +21,7 @@ type devSettings struct {
 	config.Config
 	// stateDirectory holds the files that belong with the database.
 	stateDirectory string
+	hasDemoData    bool
 	logLevel       slog.Level
 }
 
@@ -36,7 +37,7 @@ func loadSettings(ctx context.Context, smtpPort int) (devSettings, error) {
 	defer connection.Close(ctx)
 	databaseName := connection.Config().Database
 
-	settings := devSettings{stateDirectory: filepath.Join(".data", databaseName)}
+	settings := devSettings{stateDirectory: filepath.Join(".data", databaseName), hasDemoData: environment["DEMO_DATA"] != "false"}
 	if err := os.MkdirAll(settings.stateDirectory, 0o750); err != nil {
 		return devSettings{}, err
 	}

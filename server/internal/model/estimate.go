@@ -109,3 +109,10 @@ type LineItem struct {
 	PriceItemID    *uuid.UUID      `json:"priceItemId"`
 	SyncStamp
 }
+
+var unitLabels = map[Unit]string{
+	UnitEach: "ea", UnitSquareFoot: "sq ft", UnitLinearFoot: "lin ft", UnitHour: "hr", UnitSquareYard: "sq yd",
+}
+
+// GetLabel returns the unit as users read it, such as "sq ft".
+func (u Unit) GetLabel() string { return unitLabels[u] }
