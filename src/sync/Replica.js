@@ -21,6 +21,7 @@ import { createReport } from './report';
 import { View } from './View';
 
 const LIST_PAGE_SIZE = 250;
+const NO_LIMIT = -1;
 
 /**
  * What one transaction writes. An omitted part stays as it is.
@@ -72,7 +73,7 @@ export class Replica {
       references.filter(item => item.entity === entity).map(item => item.id);
     const results = await Promise.all([
       ...STARTUP_ENTITIES.map(entity =>
-        readRecordPage(database, entity, '', Number.MAX_SAFE_INTEGER),
+        readRecordPage(database, entity, '', NO_LIMIT),
       ),
       readRecords(database, 'client', listIds('client')),
       readRecords(database, 'priceItem', listIds('priceItem')),

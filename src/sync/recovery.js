@@ -1,5 +1,5 @@
 // What the user can do about a failure or an overwritten field.
-import { requeueChange } from './changes';
+import { isUpload, requeueChange } from './changes';
 import {
   copyCapture,
   copyEstimate,
@@ -26,9 +26,19 @@ export function retryFailure(replica, failureId) {
 }
 
 export function discardFailure(replica, failureId) {
-  return resolveFailure(replica, failureId, (view, failure) =>
-    removeFailure(view.changes, failure),
-  );
+  return resolveFailure(replica, failureId, (view, failure) => {
+    const { entity, recordId: id, changes } = failure;
+    const nextView = view.withChanges(removeFailure(view.changes, failure));
+    // A capture is empty without its file or its room, and would keep the estimate from being sent.
+    const isEmptyCapture =
+      entity === 'capture' &&
+      nextView.getRecord(entity, id) &&
+      changes.some(change => isUpload(change) || change.operation === 'create');
+    return applyEdits(
+      nextView,
+      isEmptyCapture ? [{ operation: 'delete', entity, id }] : [],
+    );
+  });
 }
 
 async function copyWholeEstimate(view, mediaFiles, estimate) {

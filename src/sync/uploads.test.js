@@ -4,7 +4,11 @@ import { addCapture, deleteCapture, selectCapture } from '../store/captures';
 import { selectClients } from '../store/clients';
 import { getCaptureUri } from '../store/media';
 import { prepareProposal } from '../store/proposals';
-import { selectFailures, synchronize } from '../store/syncStatus';
+import {
+  discardFailedChanges,
+  selectFailures,
+  synchronize,
+} from '../store/syncStatus';
 
 async function startWithDraft(fields) {
   const server = new MemoryApi();
@@ -83,6 +87,19 @@ test('a refused upload is listed as a failure and keeps its file', async () => {
 
   expect(phone.select(selectFailures)).toMatchObject([{ recordId: id }]);
   expect(await phone.dispatch(getCaptureUri(id))).not.toBeNull();
+});
+
+test('discarding a refused upload deletes its capture', async () => {
+  const { server, phone, addPhoto, waitForState } = await startWithDraft();
+  server.refuseNext('uploadMedia', 422, 'image_too_large');
+  phone.controls.setOnline(true);
+  await waitForState(await addPhoto(), 'failed');
+
+  const [failure] = phone.select(selectFailures);
+  await phone.dispatch(discardFailedChanges(failure.id));
+  await phone.dispatch(synchronize());
+
+  expect(server.records.list('capture')).toEqual([]);
 });
 
 test('deleting an unsent photo removes its file', async () => {

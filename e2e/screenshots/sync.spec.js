@@ -1,0 +1,100 @@
+import { addLineItem, launchEditor } from '../support/editorSteps';
+import { expect, test } from '../support/fixtures';
+import {
+  getButton,
+  getField,
+  getHeading,
+  openSection,
+  pressInSheet,
+} from '../support/navigation';
+
+const TRIM = {
+  description: 'Quarter-round trim, painted to match',
+  unit: 'each',
+  qty: '2',
+  unitPrice: '40',
+};
+
+test('first sync', async ({ page, phone, business, captureScreen }) => {
+  await business.createDraft();
+  await page.route('**/sync?since=0', async route => {
+    const firstPage = await (await route.fetch()).json();
+    const latestCursor = Math.round(firstPage.cursor * 1.6);
+    await route.fulfill({
+      json: { ...firstPage, latestCursor, hasMore: true },
+    });
+  });
+  const laterPages = /sync\?since=[1-9]/;
+  await page.route(laterPages, () => {});
+  await phone.launchApp(business.owner);
+  await expect(page.getByText(/^[5-7]\d%$/)).toBeVisible();
+  await captureScreen('first-sync');
+
+  await phone.setOnline(false);
+  await expect(getHeading(page, 'Needs a connection')).toBeVisible();
+  await captureScreen('first-sync-offline');
+
+  await page.route(laterPages, route => route.fulfill({ status: 503 }));
+  await phone.setOnline(true);
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen('first-sync-error');
+});
+
+test('failed changes', async ({ page, phone, business, captureScreen }) => {
+  const draft = await launchEditor({ page, phone, business });
+  await phone.setOnline(false);
+  await addLineItem(page, TRIM);
+  await phone.restartApp();
+  await expect(page.getByText('1 change saved on this phone.')).toBeVisible();
+  await captureScreen('sync-offline');
+
+  await page.route('**/sync', route => route.fulfill({ status: 503 }));
+  await phone.setOnline(true);
+  await expect(page.getByText('Can’t reach the server.')).toBeVisible();
+  await captureScreen('sync-server-down');
+
+  await business.pushChanges([
+    {
+      entity: 'estimate',
+      id: draft.id,
+      operation: 'delete',
+      baseFields: { status: 'draft', version: 1 },
+    },
+  ]);
+  await page.unroute('**/sync');
+  await phone.restartApp();
+  await expect(getButton(page, /didn’t sync/)).toBeVisible();
+  await captureScreen('sync-failed-banner');
+
+  await getButton(page, /didn’t sync/).click();
+  await expect(getButton(page, 'Save as a new draft')).toBeVisible();
+  await captureScreen('sync-failed-sheet');
+
+  await pressInSheet(page, 'Discard');
+  await expect(getButton(page, 'Discard change')).toBeVisible();
+  await captureScreen('sync-discard');
+});
+
+test('overwritten values', async ({ page, phone, business, captureScreen }) => {
+  const client = await business.createClient();
+  await phone.launchApp(business.owner);
+  await openSection(page, 'Clients');
+  await phone.setOnline(false);
+  await getButton(page, /Dana Whitfield/).click();
+  await getButton(page, 'Client actions').click();
+  await pressInSheet(page, 'Edit client');
+  await getField(page, 'Phone').fill('(503) 555-0111');
+  await getField(page, /Job address/).fill('77 Burnside Ave, Portland, OR');
+  await getButton(page, 'Save client').click();
+  await expect(getButton(page, 'Save client')).toBeHidden();
+  await business.updateRecord('client', client.id, {
+    phone: '(971) 555-0164',
+    jobAddress: '2210 NE Tillamook St, Unit 4, Portland, OR',
+  });
+
+  await phone.restartApp();
+  await phone.setOnline(true);
+  await getButton(page, /You replaced 2 edits/).click();
+  await expect(getButton(page, 'Keep all of mine')).toBeVisible();
+  await captureScreen('sync-overwritten-sheet');
+});
