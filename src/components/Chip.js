@@ -1,8 +1,11 @@
+import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { makeStyles, radii, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const REVEALED_CHIP_OFFSET = 120;
 
 /**
  * A radio button when `isSelected` is a boolean, otherwise a small button.
@@ -59,6 +62,20 @@ export function ChipGroup({
   layout = 'wrap',
 }) {
   const styles = useStyles();
+  const scrollRef = useRef(null);
+
+  // The initial choice may lie beyond the screen's edge.
+  function revealChip({
+    nativeEvent: {
+      layout: { x },
+    },
+  }) {
+    scrollRef.current?.scrollTo({
+      x: Math.max(x - REVEALED_CHIP_OFFSET, 0),
+      animated: false,
+    });
+  }
+
   const group = (
     <View
       role="radiogroup"
@@ -71,6 +88,7 @@ export function ChipGroup({
           label={option.label}
           isSelected={option.value === value}
           isStretched={layout === 'fill'}
+          onLayout={option.value === value ? revealChip : undefined}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -81,6 +99,7 @@ export function ChipGroup({
   }
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

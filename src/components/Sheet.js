@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
-import { Modal, View } from 'react-native';
+import { useEffect, useReducer, useRef, useState } from 'react';
+import { Keyboard, Modal, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { makeStyles, radii, spacing, useColors } from '../theme';
@@ -37,6 +37,7 @@ export function Sheet({ isVisible, onClose, ...contentProps }) {
       const timer = setTimeout(() => setIsPresented(false), CLOSE_ANIMATION_MS);
       return () => clearTimeout(timer);
     }
+    Keyboard.dismiss();
     const cancelPresentation = runAfterSheetCloses(() => setIsPresented(true));
     return () => {
       cancelPresentation();
@@ -68,6 +69,9 @@ function SheetPanel({ isOpen, onDismiss, title, message, footer, children }) {
   const styles = useStyles();
   const colors = useColors();
   const sheetRef = useRef(null);
+  // ActionSheet repositions itself only when its own height changes, so a resized window
+  // (split screen, a foldable) changes that height by one point.
+  const [spacerHeight, toggleSpacer] = useReducer(height => 1 - height, 0);
 
   useEffect(() => {
     if (isOpen) {
@@ -84,7 +88,10 @@ function SheetPanel({ isOpen, onDismiss, title, message, footer, children }) {
   }
 
   return (
-    <GestureHandlerRootView style={[styles.root, !isOpen && styles.closing]}>
+    <GestureHandlerRootView
+      onLayout={() => toggleSpacer()}
+      style={[styles.root, !isOpen && styles.closing]}
+    >
       <ActionSheet
         ref={sheetRef}
         isModal={false}
@@ -110,6 +117,7 @@ function SheetPanel({ isOpen, onDismiss, title, message, footer, children }) {
           </View>
         </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
+        <View style={{ height: spacerHeight }} />
       </ActionSheet>
     </GestureHandlerRootView>
   );

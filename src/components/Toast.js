@@ -9,7 +9,7 @@ import { Text } from './Text';
 const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 7000;
 // Clears a pinned footer or a floating button.
-const BOTTOM_CLEARANCE = 2 * sizes.control + spacing.gutter;
+const BOTTOM_CLEARANCE = sizes.control + spacing.xl;
 const TONE_ICONS = {
   success: 'check-circle',
   primary: 'information',

@@ -84,7 +84,9 @@ export function ClientDetailScreen({ navigation, route }) {
             >
               {client.name}
             </Text>
-            <Text color="onHeaderMuted">{describeEstimates(estimates)}</Text>
+            <Text variant="caption" color="onHeaderMuted">
+              {describeEstimates(estimates)}
+            </Text>
           </Column>
         </Row>
       }

@@ -1,5 +1,4 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { CardList } from '../../components/CardList';
 import { NoResults } from '../../components/EmptyState';
@@ -7,10 +6,8 @@ import { FloatingButton } from '../../components/FloatingButton';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SkeletonRows } from '../../components/Skeleton';
-import { Column } from '../../components/Stack';
 import { useAsyncAction } from '../../store/useAsyncAction';
 import { selectAreListsLoaded, synchronize } from '../../store/syncStatus';
-import { spacing } from '../../theme';
 import { SyncBanner } from '../sync/SyncBanner';
 
 const NO_RECORDS = [];
@@ -78,10 +75,10 @@ export function SearchableListScreen({
         data={isLoaded ? records : NO_RECORDS}
         renderRow={renderRow}
         header={
-          <Column gap={spacing.sm} style={styles.header}>
+          <>
             <SyncBanner />
             {filters}
-          </Column>
+          </>
         }
         emptyState={isLoaded ? loadedEmptyState : <SkeletonRows rowCount={6} />}
         hasFloatingButton
@@ -97,5 +94,3 @@ export function SearchableListScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ header: { marginTop: -spacing.xs } });

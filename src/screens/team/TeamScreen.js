@@ -75,7 +75,7 @@ export function TeamScreen() {
             {invitations.map(invitation => (
               <ListRow
                 key={invitation.id}
-                icon="email-fast-outline"
+                icon="email-outline"
                 tone="warning"
                 title={invitation.email}
                 subtitle={`Invited ${formatDay(invitation.createdAt)} · not joined yet`}
