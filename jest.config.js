@@ -8,7 +8,7 @@ module.exports = {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@rneui|@shopify/flash-list|@reduxjs|immer|react-redux|yaml))',
+    'node_modules/(?!(@?react-native|@notifee|@react-navigation|@rneui|@shopify/flash-list|@reduxjs|immer|react-redux|yaml))',
   ],
   // Each worker compiles React Native, and a screen test pays for that inside its timeout.
   maxWorkers: '50%',

@@ -37,6 +37,7 @@ function checkBundle(platform) {
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${mapPath}`,
+    `--assets-dest=${join(OUTPUT_DIRECTORY, platform)}`,
   ]);
   runCommand(HERMESC, [
     '-emit-binary',

@@ -132,7 +132,10 @@ export class Business {
   }
 
   async createSentEstimate(options) {
-    const { id, client } = await this.createDraft(options);
+    return this.sendDraft(await this.createDraft(options));
+  }
+
+  async sendDraft({ id, client }) {
     const { cursor } = await this.pullRecords();
     const estimate = await this.owner.callApi('POST', `/estimates/${id}/send`, {
       multipart: {

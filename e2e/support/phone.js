@@ -70,7 +70,8 @@ export function createPhone(page) {
   };
 }
 
-async function drawPhotos(page, count) {
+/** Returns `count` JPEG photos in the form that Playwright uploads. */
+export async function drawPhotos(page, count) {
   const files = [];
   for (let index = 0; index < count; index++) {
     const dataUri = await page.evaluate(async () => {

@@ -9,6 +9,7 @@ import { BUILD_DIRECTORY } from './baseConfig';
 const OUTPUT_DIRECTORY = join(BUILD_DIRECTORY, 'screenshots');
 const MAX_FRAME_COUNT = 4;
 const MAX_HEIGHT = 4000;
+const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 const NO_INSETS = { top: 0, bottom: 0 };
 const SMALL_PHONE = {
   viewport: { width: 320, height: 568 },
@@ -24,10 +25,11 @@ const isAppPage = page => page.url().includes('/app/');
 // Waits for two identical frames. A spinner never gives them, so the number of tries is limited.
 async function saveStillFrame(page, fileName) {
   const takeFrame = () =>
-    page.screenshot({
-      fullPage: !isAppPage(page),
-      style: '.activity-notice { display: none }',
-    });
+    page.screenshot(
+      isAppPage(page)
+        ? { style: '.activity-notice { display: none }' }
+        : { fullPage: true },
+    );
   let previousFrame;
   let frame = await takeFrame();
   for (
@@ -82,7 +84,8 @@ async function checkAccessibility(page, label) {
 
 /**
  * Writes `build/screenshots/<name>-<light|dark>-<320|390>.png` with a phone's safe areas, and
- * `<name>-full.png` when the screen scrolls. A serious axe violation fails the test.
+ * `<name>-full.png` when the screen scrolls, or `<name>-desktop.png` for a web page.
+ * A serious axe violation fails the test.
  */
 export async function captureScreen(page, name) {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
@@ -105,6 +108,11 @@ export async function captureScreen(page, name) {
       }
     }
   }
-  await saveScrolledContent(page, name);
+  if (isAppPage(page)) {
+    await saveScrolledContent(page, name);
+  } else {
+    await page.setViewportSize(DESKTOP_VIEWPORT);
+    await saveStillFrame(page, `${name}-desktop`);
+  }
   await page.setViewportSize(initialViewport);
 }

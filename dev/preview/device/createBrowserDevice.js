@@ -12,7 +12,7 @@ import { transport } from './transport';
 import { WebView } from './WebView';
 
 async function renderPdf({ html, fileName }) {
-  const response = await fetch(`${import.meta.env.BASE_URL}pdf`, {
+  const response = await fetch('pdf', {
     method: 'POST',
     body: html,
   });

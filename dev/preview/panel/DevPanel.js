@@ -50,6 +50,10 @@ export function DevPanel({ controls, isDark, onDarkChange, onRestart }) {
           <a href="/dev/inbox" target="_blank" rel="noreferrer">
             inbox
           </a>
+          . Bank debits and refunds are settled at the{' '}
+          <a href="/dev/processor/" target="_blank" rel="noreferrer">
+            test processor
+          </a>
           .
         </p>
       </Section>

@@ -10,7 +10,6 @@ async function renderPdf(html) {
   const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage({
-      javaScriptEnabled: false,
       offline: true,
     });
     await page.setContent(html);
