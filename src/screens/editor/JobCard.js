@@ -15,9 +15,7 @@ export const JobCard = memo(function JobCard({ estimateId }) {
     state => selectCaptures(state, estimateId).length,
   );
   const captureSummary =
-    captureCount > 0
-      ? formatCount(captureCount, 'capture')
-      : 'Add notes or photos';
+    captureCount > 0 ? formatCount(captureCount, 'capture') : 'No captures';
   return (
     <RowsCard>
       <ListRow

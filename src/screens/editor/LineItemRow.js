@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Sortable from 'react-native-sortables';
@@ -29,16 +29,27 @@ export const LineItemRow = memo(function LineItemRow({ lineItemId }) {
   const navigation = useNavigation();
   const lineItem = useSelector(state => selectLineItem(state, lineItemId));
   const actions = useLineItemActions(lineItem);
+  const isSwiping = useRef(false);
 
   // The grid unmounts a deleted row one render after the store drops it.
   if (!lineItem) {
     return null;
   }
   const { estimateId, description, aiUnsure, unsureReason } = lineItem;
+
+  // The release that ends a swipe is not a press.
+  function openForm() {
+    if (!isSwiping.current) {
+      navigation.navigate('LineItemForm', { estimateId, lineItemId });
+    }
+  }
+
   return (
     <Swipeable
       renderRightActions={renderDeleteBackground}
       rightThreshold={DELETE_THRESHOLD}
+      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+      onSwipeableClose={() => (isSwiping.current = false)}
       onSwipeableOpen={actions.remove}
     >
       <View style={[styles.row, aiUnsure && styles.unsure]}>
@@ -53,9 +64,7 @@ export const LineItemRow = memo(function LineItemRow({ lineItemId }) {
             onAccessibilityAction={event =>
               actions[event.nativeEvent.actionName]()
             }
-            onPress={() =>
-              navigation.navigate('LineItemForm', { estimateId, lineItemId })
-            }
+            onPress={openForm}
             style={[styles.summary, aiUnsure && styles.summaryAboveFlag]}
           >
             <LineItemSummary lineItem={lineItem} />

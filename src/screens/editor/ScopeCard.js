@@ -7,7 +7,7 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
 
-const PREVIEW_LINE_COUNT = 6;
+const PREVIEW_LINE_COUNT = 4;
 
 /** The start of the scope of work; a press edits it. */
 export const ScopeCard = memo(function ScopeCard({ estimateId, scopeText }) {

@@ -15,9 +15,10 @@ export function TotalsFooter({ totals, disabledReason, onPreview }) {
   const total = formatMoney(totals.total);
   const terms = [
     `Subtotal ${formatMoney(totals.subtotal)}`,
-    `Discount ${formatMoney(-totals.appliedDiscount)}`,
+    totals.appliedDiscount > 0 &&
+      `Discount ${formatMoney(-totals.appliedDiscount)}`,
     `Tax ${formatMoney(totals.taxAmt)}`,
-  ];
+  ].filter(Boolean);
   return (
     <>
       <Row justify="space-between" isWrapping gap={0} style={styles.terms}>
