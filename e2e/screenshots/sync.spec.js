@@ -50,7 +50,7 @@ test('failed changes', async ({ page, phone, business, captureScreen }) => {
 
   await page.route('**/sync', route => route.fulfill({ status: 503 }));
   await phone.setOnline(true);
-  await expect(page.getByText('Can’t reach the server.')).toBeVisible();
+  await expect(page.getByText('Can’t sync yet.')).toBeVisible();
   await captureScreen('sync-server-down');
 
   await business.pushChanges([

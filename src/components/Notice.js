@@ -45,7 +45,7 @@ export function Notice({
       <Icon name={icon} size={20} color={tone} />
       <View style={styles.content}>
         <Text
-          role={isAlert ? 'alert' : undefined}
+          role={isAlert && !onPress ? 'alert' : undefined}
           variant="caption"
           color={tone}
         >

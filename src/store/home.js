@@ -1,4 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { isAwaitingDecision, summarizeEstimates } from '../domain/statuses';
 import { compareTimestamps, createGroupsSelector } from './selectorHelpers';
 
@@ -36,34 +37,40 @@ function sumTiles(estimates, requestGroups) {
   return tiles;
 }
 
-function listFollowUps(estimates, clients) {
-  return estimates
-    .filter(
-      estimate =>
-        estimate.nextFollowUpAt &&
-        isAwaitingDecision(estimate) &&
-        clients[estimate.clientId],
-    )
-    .sort(compareTimestamps('nextFollowUpAt'))
-    .slice(0, MAX_FOLLOW_UP_COUNT)
-    .map(estimate => ({ estimate, client: clients[estimate.clientId] }));
-}
+const selectAllEstimates = createSelector(
+  [state => state.records.estimate],
+  table => Object.values(table),
+);
+
+/** Keeps its identity while a draft is edited, so that typing does not sort the follow-ups. */
+const selectFollowUpEstimates = createSelector(
+  [selectAllEstimates],
+  estimates =>
+    estimates.filter(
+      estimate => estimate.nextFollowUpAt && isAwaitingDecision(estimate),
+    ),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
+const selectClientSummary = createSelector(
+  [selectFollowUpEstimates, state => state.records.client],
+  (estimates, clients) => ({
+    hasClients: Object.keys(clients).length > 0,
+    followUps: estimates
+      .filter(({ clientId }) => clients[clientId])
+      .sort(compareTimestamps('nextFollowUpAt'))
+      .slice(0, MAX_FOLLOW_UP_COUNT)
+      .map(estimate => ({ estimate, client: clients[estimate.clientId] })),
+  }),
+);
 
 /** Incomplete until the lists have loaded. */
 export const selectCurrentHomeSummary = createSelector(
-  [
-    state => state.records.estimate,
-    state => state.records.client,
-    selectRequestGroups,
-  ],
-  (estimateTable, clients, requestGroups) => {
-    const estimates = Object.values(estimateTable);
-    return {
-      ...sumTiles(estimates, requestGroups),
-      hasClients: Object.keys(clients).length > 0,
-      followUps: listFollowUps(estimates, clients),
-    };
-  },
+  [selectAllEstimates, selectRequestGroups, selectClientSummary],
+  (estimates, requestGroups, clientSummary) => ({
+    ...sumTiles(estimates, requestGroups),
+    ...clientSummary,
+  }),
 );
 
 /**

@@ -51,7 +51,7 @@ function useConnectionNotice() {
     ? {
         tone: 'warning',
         icon: 'cloud-alert-outline',
-        title: 'Can’t reach the server.',
+        title: 'Can’t sync yet.',
         message,
       }
     : { icon: 'cloud-upload-outline', title: 'Syncing.', message };
