@@ -8,7 +8,7 @@ import {
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/navigation';
 
-const CREATE_REQUEST_URL = '**/api/payment-requests';
+const CREATE_REQUEST_URL = '**/payment-requests';
 
 test.use({ businessFields: { feePayer: 'client' } });
 test.beforeEach(({ business }) => business.enablePayouts());

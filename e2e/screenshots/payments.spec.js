@@ -60,12 +60,12 @@ test.describe('when the client covers the fee', () => {
     await phone.launchApp(business.owner);
     await openPaymentForm(page, estimate);
 
-    await page.route('**/api/payment-requests', route => route.abort());
+    await page.route('**/payment-requests', route => route.abort());
     await getButton(page, 'Send request').click();
     await expect(page.getByText(/didn’t hear back/)).toBeVisible();
     await captureScreen('request-payment-no-response');
 
-    await page.route('**/api/payment-requests/preview', route => route.abort());
+    await page.route('**/payment-requests/preview', route => route.abort());
     await getRadio(page, 'I do').click();
     await expect(getButton(page, 'Retry')).toBeVisible();
     await captureScreen('request-payment-preview-failed');
@@ -108,7 +108,7 @@ test('request payment with payments off', async ({
 }) => {
   const estimate = await business.createAcceptedEstimate();
   const account = await business.owner.callApi('GET', '/me');
-  await page.route('**/api/me', route =>
+  await page.route('**/me', route =>
     route.fulfill({ json: { ...account, paymentsEnabled: false } }),
   );
   await phone.launchApp(business.owner);

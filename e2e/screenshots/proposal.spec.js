@@ -67,7 +67,7 @@ test('preview and send', async ({ page, phone, business, captureScreen }) => {
   await expect(getButton(page, /Send by e-mail/)).toBeVisible();
   await captureScreen('preview-delivery');
 
-  await page.route('**/api/estimates/*/send', route => route.abort());
+  await page.route('**/estimates/*/send', route => route.abort());
   await getButton(page, /Send by e-mail/).click();
   await expect(page.getByText('Not sent.')).toBeVisible();
   await captureScreen('preview-send-failed');
