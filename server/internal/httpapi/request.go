@@ -6,9 +6,9 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"mime"
 	"mime/multipart"
 	"net/http"
-	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -60,7 +60,9 @@ func checkBody(c echo.Context, content openapi3.Content) error {
 	if content[mediaType] == nil {
 		mediaType, limit = echo.MIMEMultipartForm, maxMultipartBytes
 	}
-	if contentType := request.Header.Get(echo.HeaderContentType); !strings.HasPrefix(contentType, mediaType) {
+	contentType := request.Header.Get(echo.HeaderContentType)
+	receivedType, parameters, err := mime.ParseMediaType(contentType)
+	if err != nil || receivedType != mediaType {
 		return apperror.New(apperror.InvalidRequest, "Content-Type is %q, expected %s", contentType, mediaType)
 	}
 	if request.ContentLength > limit {
@@ -69,8 +71,8 @@ func checkBody(c echo.Context, content openapi3.Content) error {
 	request.Body = http.MaxBytesReader(c.Response().Writer, request.Body, limit)
 
 	if mediaType == echo.MIMEMultipartForm {
-		if !strings.Contains(request.Header.Get(echo.HeaderContentType), "boundary=") {
-			return apperror.New(apperror.InvalidRequest, "Content-Type has no boundary parameter")
+		if parameters["boundary"] == "" {
+			return apperror.New(apperror.InvalidRequest, "Content-Type %q has no boundary", contentType)
 		}
 		return nil
 	}
