@@ -55,8 +55,9 @@ var (
 	transition    = price{"Transition strip", model.UnitEach, 45, "Trim"}
 )
 
+// prices omits levelSubfloor, so that the fixed assistant's draft has a line to confirm.
 var prices = []price{
-	removeTile, removeCarpet, haulDebris, levelSubfloor, backerBoard, waterproofing,
+	removeTile, removeCarpet, haulDebris, backerBoard, waterproofing,
 	vinylPlank, engineeredOak, porcelainTile, subwayTile, carpet,
 	installPlank, installWood, installTile, installWall, installCarpet, refinishWood, stairTread,
 	quarterRound, transition,

@@ -18,7 +18,6 @@ import (
 const (
 	positionSpacing = 1024
 	ceilingHeightFt = 8
-	openingAreaSqft = 20
 )
 
 func (s *seeder) createJob(ctx context.Context, job job) error {
@@ -81,9 +80,10 @@ func (j *jobState) buildLineItems() []model.Synced {
 			Qty: decimal.NewFromFloat(line.qty), UnitPrice: decimal.NewFromFloat(line.price.unitPrice),
 		}
 		item.LineTotal = money.CalculateLineTotal(item.Qty, item.UnitPrice)
-		if index < len(j.job.lines) {
+		if slices.Contains(prices, line.price) {
 			item.PriceItemID = new(j.deriveID(line.price.name))
-		} else {
+		}
+		if index >= len(j.job.lines) {
 			item.AIUnsure, item.UnsureReason = true, new("This price isn’t from your price list.")
 		}
 		records = append(records, item)
@@ -100,15 +100,15 @@ func (j *jobState) buildNotesAndRooms() []model.Synced {
 	}
 	for _, room := range j.job.rooms {
 		capture := j.buildCapture(model.CaptureRoom)
-		records = append(records, capture, &model.RoomScan{
+		scan := &model.RoomScan{
 			ID: uuid.New(), BusinessID: j.actor.BusinessID, EstimateID: j.estimateID, CaptureID: capture.ID,
 			Name: room.name, Openings: room.openings,
 			LengthFt:      decimal.NewFromFloat(room.lengthFt),
 			WidthFt:       decimal.NewFromFloat(room.widthFt),
 			HeightFt:      decimal.NewFromInt(ceilingHeightFt),
-			FloorAreaSqft: decimal.NewFromFloat(room.lengthFt * room.widthFt),
-			WallAreaSqft:  decimal.NewFromFloat(2*(room.lengthFt+room.widthFt)*ceilingHeightFt - float64(room.openings*openingAreaSqft)),
-		})
+}
+scan.CalculateAreas()
+records = append(records, capture, scan)
 	}
 	return records
 }

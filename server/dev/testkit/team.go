@@ -1,13 +1,13 @@
 package testkit
 
 import (
-"net/http"
-"strings"
+	"net/http"
+	"strings"
 
-"github.com/stretchr/testify/require"
-"github.com/google/uuid"
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 
-"chalkline/server/internal/model"
+	"chalkline/server/internal/model"
 )
 
 // FindMemberID returns the id of the user's membership.

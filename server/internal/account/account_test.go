@@ -1,15 +1,15 @@
 package account_test
 
 import (
-"net/http"
-"testing"
+	"net/http"
+	"testing"
 
-"github.com/stretchr/testify/assert"
-"github.com/stretchr/testify/require"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
-"chalkline/server/internal/apperror"
-"chalkline/server/internal/model"
-"chalkline/server/dev/testkit"
+	"chalkline/server/dev/testkit"
+	"chalkline/server/internal/apperror"
+	"chalkline/server/internal/model"
 )
 
 func deleteAccount(user *testkit.User, businessName string) *testkit.Response {

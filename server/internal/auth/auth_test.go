@@ -1,21 +1,21 @@
 package auth_test
 
 import (
-"net/http"
-"testing"
-"time"
-"strings"
-"sync"
-"sync/atomic"
-"net/netip"
+	"net/http"
+	"net/netip"
+	"strings"
+	"sync"
+	"sync/atomic"
+	"testing"
+	"time"
 
-"github.com/stretchr/testify/assert"
-"github.com/stretchr/testify/require"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
-"chalkline/server/internal/app"
-"chalkline/server/internal/apperror"
-"chalkline/server/api"
-"chalkline/server/dev/testkit"
+	"chalkline/server/api"
+	"chalkline/server/dev/testkit"
+	"chalkline/server/internal/app"
+	"chalkline/server/internal/apperror"
 )
 
 const email = "sam@alderfloor.example"

@@ -1,19 +1,19 @@
 package business_test
 
 import (
-"net/http"
-"testing"
-"strings"
+	"net/http"
+	"strings"
+	"testing"
 
-"github.com/stretchr/testify/assert"
-"github.com/stretchr/testify/require"
-"github.com/shopspring/decimal"
+	"github.com/shopspring/decimal"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
-"chalkline/server/internal/app"
-"chalkline/server/internal/apperror"
-"chalkline/server/internal/model"
-"chalkline/server/api"
-"chalkline/server/dev/testkit"
+	"chalkline/server/api"
+	"chalkline/server/dev/testkit"
+	"chalkline/server/internal/app"
+	"chalkline/server/internal/apperror"
+	"chalkline/server/internal/model"
 )
 
 func startBusiness(t *testing.T) (*testkit.Kit, *testkit.User) {

@@ -1,16 +1,16 @@
 package business_test
 
 import (
-"net/http"
-"testing"
-"strings"
+	"net/http"
+	"strings"
+	"testing"
 
-"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/assert"
 
-"chalkline/server/internal/apperror"
-"chalkline/server/internal/model"
-"chalkline/server/api"
-"chalkline/server/dev/testkit"
+	"chalkline/server/api"
+	"chalkline/server/dev/testkit"
+	"chalkline/server/internal/apperror"
+	"chalkline/server/internal/model"
 )
 
 func createInvitation(owner *testkit.User, email string) model.Invitation {

@@ -1,13 +1,13 @@
 package config_test
 
 import (
-"testing"
-"strings"
+	"strings"
+	"testing"
 
-"github.com/stretchr/testify/assert"
-"github.com/stretchr/testify/require"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
-"chalkline/server/internal/config"
+	"chalkline/server/internal/config"
 )
 
 func buildEnvironment(name, value string) map[string]string {

@@ -1,18 +1,18 @@
 package database_test
 
 import (
-"testing"
-"sync"
-"context"
+	"context"
+	"sync"
+	"testing"
 
-"github.com/stretchr/testify/assert"
-"github.com/stretchr/testify/require"
-"github.com/google/uuid"
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
-"chalkline/server/internal/apperror"
-"chalkline/server/internal/database"
-"chalkline/server/internal/model"
-"chalkline/server/dev/testkit"
+	"chalkline/server/dev/testkit"
+	"chalkline/server/internal/apperror"
+	"chalkline/server/internal/database"
+	"chalkline/server/internal/model"
 )
 
 func TestSimultaneousWritesGetConsecutiveSequences(t *testing.T) {

@@ -1,20 +1,20 @@
 package estimate_test
 
 import (
-"net/http"
-"testing"
-"time"
-"strings"
-"sync"
-"errors"
+	"errors"
+	"net/http"
+	"strings"
+	"sync"
+	"testing"
+	"time"
 
-"github.com/stretchr/testify/assert"
-"github.com/stretchr/testify/require"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
-"chalkline/server/internal/apperror"
-"chalkline/server/internal/model"
-"chalkline/server/internal/estimate"
-"chalkline/server/dev/testkit"
+	"chalkline/server/dev/testkit"
+	"chalkline/server/internal/apperror"
+	"chalkline/server/internal/estimate"
+	"chalkline/server/internal/model"
 )
 
 func getProposalStatus(t *testing.T, kit *testkit.Kit, token string) model.EstimateStatus {

@@ -1,17 +1,17 @@
 package estimate_test
 
 import (
-"net/http"
-"testing"
-"bytes"
+	"bytes"
+	"net/http"
+	"testing"
 
-"github.com/stretchr/testify/assert"
-"github.com/stretchr/testify/require"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
-"chalkline/server/internal/apperror"
-"chalkline/server/internal/database"
-"chalkline/server/internal/model"
-"chalkline/server/dev/testkit"
+	"chalkline/server/dev/testkit"
+	"chalkline/server/internal/apperror"
+	"chalkline/server/internal/database"
+	"chalkline/server/internal/model"
 )
 
 func TestDeleteRemovesTheRecordsAndFilesAndLeavesATombstone(t *testing.T) {

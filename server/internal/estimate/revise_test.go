@@ -1,16 +1,16 @@
 package estimate_test
 
 import (
-"net/http"
-"testing"
+	"net/http"
+	"testing"
 
-"github.com/stretchr/testify/assert"
-"github.com/stretchr/testify/require"
-"github.com/google/uuid"
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
-"chalkline/server/internal/apperror"
-"chalkline/server/internal/model"
-"chalkline/server/dev/testkit"
+	"chalkline/server/dev/testkit"
+	"chalkline/server/internal/apperror"
+	"chalkline/server/internal/model"
 )
 
 func postRevision(owner *testkit.User, id uuid.UUID, status model.EstimateStatus, version int) *testkit.Response {

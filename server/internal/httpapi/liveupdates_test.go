@@ -1,17 +1,17 @@
 package httpapi_test
 
 import (
-"net/http"
-"testing"
-"time"
-"strings"
+	"net/http"
+	"strings"
+	"testing"
+	"time"
 
-"github.com/stretchr/testify/assert"
-"github.com/stretchr/testify/require"
-"github.com/gorilla/websocket"
+	"github.com/gorilla/websocket"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
-"chalkline/server/api"
-"chalkline/server/dev/testkit"
+	"chalkline/server/api"
+	"chalkline/server/dev/testkit"
 )
 
 // openSocket returns a socket to instance and the cursor of its first message.

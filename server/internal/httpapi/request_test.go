@@ -1,19 +1,19 @@
 package httpapi_test
 
 import (
-"net/http"
-"net/http/httptest"
-"net/url"
-"testing"
-"strings"
-"slices"
+	"net/http"
+	"net/http/httptest"
+	"net/url"
+	"slices"
+	"strings"
+	"testing"
 
-"github.com/stretchr/testify/assert"
-"github.com/stretchr/testify/require"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
-"chalkline/server/internal/apperror"
-"chalkline/server/api"
-"chalkline/server/dev/testkit"
+	"chalkline/server/api"
+	"chalkline/server/dev/testkit"
+	"chalkline/server/internal/apperror"
 )
 
 func startBusiness(t *testing.T) (*testkit.Kit, *testkit.User) {
@@ -47,7 +47,7 @@ func TestMalformedRequestsGetCodedErrors(t *testing.T) {
 	putPolicy("text/plain", `{"feePayer":"client"}`).RequireError(apperror.InvalidRequest)
 	owner.Send(http.MethodPost, sendPath, "multipart/form-data", nil).RequireError(apperror.InvalidRequest)
 	owner.Send(http.MethodPost, sendPath, "multipart/form-data; boundary=", nil).RequireError(apperror.InvalidRequest)
-	owner.Send(http.MethodPost, sendPath, "multipart/form-data; boundary=x", []byte("--x\r\n")).RequireError(apperror.InvalidRequest)
+	owner.Send(http.MethodPost, sendPath, "multipart/form-data; boundary=x", []byte("--x\r\nno colon\r\n\r\n")).RequireError(apperror.InvalidRequest)
 	owner.SendFile(http.MethodPost, sendPath, "pdf", testkit.SamplePDF, nil).RequireError(apperror.ValidationFailed)
 	owner.SendFile(http.MethodPut, "/business/logo", "image", nil, nil).RequireError(apperror.ValidationFailed)
 }

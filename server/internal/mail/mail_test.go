@@ -1,21 +1,21 @@
 package mail_test
 
 import (
-"net/http"
-"testing"
-"time"
-"strings"
-"errors"
-netmail "net/mail"
+	"errors"
+	"net/http"
+	netmail "net/mail"
+	"strings"
+	"testing"
+	"time"
 
-"github.com/stretchr/testify/assert"
-"github.com/stretchr/testify/require"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
-"chalkline/server/internal/apperror"
-"chalkline/server/internal/database"
-"chalkline/server/internal/model"
-"chalkline/server/internal/mail"
-"chalkline/server/dev/testkit"
+	"chalkline/server/dev/testkit"
+	"chalkline/server/internal/apperror"
+	"chalkline/server/internal/database"
+	"chalkline/server/internal/mail"
+	"chalkline/server/internal/model"
 )
 
 func TestMarkupQuotesAndLineBreaksStayText(t *testing.T) {

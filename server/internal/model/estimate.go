@@ -111,7 +111,7 @@ type LineItem struct {
 }
 
 var unitLabels = map[Unit]string{
-	UnitEach: "ea", UnitSquareFoot: "sq ft", UnitLinearFoot: "lin ft", UnitHour: "hr", UnitSquareYard: "sq yd",
+	UnitEach: "each", UnitSquareFoot: "sq ft", UnitLinearFoot: "lin ft", UnitHour: "hr", UnitSquareYard: "sq yd",
 }
 
 // GetLabel returns the unit as users read it, such as "sq ft".

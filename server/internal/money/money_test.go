@@ -1,16 +1,16 @@
 package money_test
 
 import (
-"testing"
-"fmt"
-"encoding/json"
-"os"
+	"encoding/json"
+	"fmt"
+	"os"
+	"testing"
 
-"github.com/stretchr/testify/assert"
-"github.com/stretchr/testify/require"
-"github.com/shopspring/decimal"
+	"github.com/shopspring/decimal"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
-"chalkline/server/internal/money"
+	"chalkline/server/internal/money"
 )
 
 func TestTotalsVectors(t *testing.T) {

@@ -12,9 +12,6 @@ import (
 	"chalkline/server/internal/apperror"
 )
 
-// maxExponent bounds a decimal's exponent, since comparing 1e-999999999 allocates gigabytes.
-const maxExponent = 100
-
 // NormalizeEmail returns the address in lower case without outer spaces.
 func NormalizeEmail(field, value string) (string, error) {
 	email := strings.ToLower(strings.TrimSpace(value))
@@ -68,8 +65,6 @@ func CheckTimeZone(field, name string) error {
 // CheckDecimal accepts a value from minimum to maximum with at most decimalPlaces decimals.
 func CheckDecimal(field string, value, minimum, maximum decimal.Decimal, decimalPlaces int32) error {
 	switch {
-	case value.Exponent() < -maxExponent || value.Exponent() > maxExponent:
-		return apperror.NewFieldError(field, apperror.RuleInvalid, "%s has the exponent %d", field, value.Exponent())
 	case value.LessThan(minimum):
 		return apperror.NewFieldError(field, apperror.RuleTooSmall, "%s %s is less than %s", field, value, minimum)
 	case value.GreaterThan(maximum):

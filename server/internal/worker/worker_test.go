@@ -1,19 +1,19 @@
 package worker_test
 
 import (
-"testing"
-"time"
-"sync/atomic"
-"context"
-"errors"
+	"context"
+	"errors"
+	"sync/atomic"
+	"testing"
+	"time"
 
-"github.com/stretchr/testify/assert"
-"github.com/stretchr/testify/require"
-"github.com/google/uuid"
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
-"chalkline/server/internal/database"
-"chalkline/server/internal/queue"
-"chalkline/server/dev/testkit"
+	"chalkline/server/dev/testkit"
+	"chalkline/server/internal/database"
+	"chalkline/server/internal/queue"
 )
 
 var testJob = queue.Kind[string]{Name: "test.job", Queue: queue.Events, MaxAttempts: 3, Timeout: time.Minute}
