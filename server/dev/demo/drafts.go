@@ -103,12 +103,12 @@ func (j *jobState) buildNotesAndRooms() []model.Synced {
 		scan := &model.RoomScan{
 			ID: uuid.New(), BusinessID: j.actor.BusinessID, EstimateID: j.estimateID, CaptureID: capture.ID,
 			Name: room.name, Openings: room.openings,
-			LengthFt:      decimal.NewFromFloat(room.lengthFt),
-			WidthFt:       decimal.NewFromFloat(room.widthFt),
-			HeightFt:      decimal.NewFromInt(ceilingHeightFt),
-}
-scan.CalculateAreas()
-records = append(records, capture, scan)
+			LengthFt: decimal.NewFromFloat(room.lengthFt),
+			WidthFt:  decimal.NewFromFloat(room.widthFt),
+			HeightFt: decimal.NewFromInt(ceilingHeightFt),
+		}
+		scan.CalculateAreas()
+		records = append(records, capture, scan)
 	}
 	return records
 }

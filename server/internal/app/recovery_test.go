@@ -1,26 +1,26 @@
 package app_test
 
 import (
-"net/http"
-"testing"
-"time"
-"sync"
-"sync/atomic"
-"context"
-"errors"
+	"context"
+	"errors"
+	"net/http"
+	"sync"
+	"sync/atomic"
+	"testing"
+	"time"
 
-"github.com/stretchr/testify/assert"
-"github.com/stretchr/testify/require"
-"github.com/labstack/echo/v4"
+	"github.com/labstack/echo/v4"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
-"chalkline/server/internal/app"
-"chalkline/server/internal/model"
-"chalkline/server/internal/queue"
-"chalkline/server/internal/worker"
-"chalkline/server/internal/payment"
-"chalkline/server/internal/assistant"
-"chalkline/server/dev/testkit"
-"chalkline/server/dev/fakeprocessor"
+	"chalkline/server/dev/fakeprocessor"
+	"chalkline/server/dev/testkit"
+	"chalkline/server/internal/app"
+	"chalkline/server/internal/assistant"
+	"chalkline/server/internal/model"
+	"chalkline/server/internal/payment"
+	"chalkline/server/internal/queue"
+	"chalkline/server/internal/worker"
 )
 
 // gate holds the calls of jobs to outside services, and fails them once it is released.

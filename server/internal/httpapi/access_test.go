@@ -1,33 +1,33 @@
 package httpapi_test
 
 import (
-"net/http"
-"testing"
-"strings"
-"maps"
-"slices"
+	"maps"
+	"net/http"
+	"slices"
+	"strings"
+	"testing"
 
-"github.com/stretchr/testify/assert"
-"github.com/stretchr/testify/require"
-"github.com/google/uuid"
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
-"chalkline/server/internal/app"
-"chalkline/server/internal/apperror"
-"chalkline/server/internal/database"
-"chalkline/server/internal/model"
-"chalkline/server/dev/fixedassistant"
-"chalkline/server/dev/testkit"
+	"chalkline/server/dev/fixedassistant"
+	"chalkline/server/dev/testkit"
+	"chalkline/server/internal/app"
+	"chalkline/server/internal/apperror"
+	"chalkline/server/internal/database"
+	"chalkline/server/internal/model"
 )
 
 // accessFixture is a business with one record of each kind that a route takes the id of.
 type accessFixture struct {
-	kit                         *testkit.Kit
-	owner, member               *testkit.User
-	draft, sent, accepted       *model.Estimate
-	invitationID, voiceNoteID   uuid.UUID
-	generationID                uuid.UUID
-	request                     *model.PaymentRequest
-	requestBody                 testkit.JSON
+	kit                       *testkit.Kit
+	owner, member             *testkit.User
+	draft, sent, accepted     *model.Estimate
+	invitationID, voiceNoteID uuid.UUID
+	generationID              uuid.UUID
+	request                   *model.PaymentRequest
+	requestBody               testkit.JSON
 }
 
 // expectation is the error code that a caller gets. allowed stands for any 2xx status.
@@ -39,7 +39,7 @@ const (
 )
 
 type accessCase struct {
-	call                                        func(caller *testkit.User, f *accessFixture) *testkit.Response
+	call                                       func(caller *testkit.User, f *accessFixture) *testkit.Response
 	noToken, removedMember, otherOwner, member expectation
 }
 
