@@ -46,7 +46,7 @@ func (s *Service) attemptCheckout(ctx context.Context, input CheckoutInput) (str
 	if !request.AllowsMethod(input.Method) {
 		return "", apperror.NewFieldError("method", apperror.RuleInvalid, "method %q is not one of %v", input.Method, request.Methods)
 	}
-	if err := s.checkPayoutReady(input.Business); err != nil {
+	if err := s.checkPayoutReady(input.Business.PayoutReady); err != nil {
 		return "", err
 	}
 

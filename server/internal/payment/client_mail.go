@@ -21,7 +21,7 @@ func composeRequestMessage(business *model.Business, estimate *billableEstimate,
 		Heading: label + " for " + estimate.Title,
 		Paragraphs: []string{
 			"Hi " + estimate.ClientName + ",",
-			fmt.Sprintf("%s has requested this %s for proposal #%d. You can pay online in a minute.",
+			fmt.Sprintf("%s has requested this %s for proposal #%d.",
 				business.Name, strings.ToLower(label), estimate.Number),
 		},
 		Amount: amount,

@@ -6,6 +6,8 @@ import (
 	"net/http"
 	"time"
 
+	"gorm.io/gorm/clause"
+
 	"chalkline/server/internal/apperror"
 	"chalkline/server/internal/database"
 	"chalkline/server/internal/model"
@@ -75,7 +77,8 @@ func (s *Service) SweepCheckouts(ctx context.Context) error {
 	}
 	return s.db.Write(ctx, func(tx *database.Tx) error {
 		var dueCheckouts []model.Checkout
-		err := tx.Where("state IN ('open', 'processing') AND next_check_at <= ?", tx.Now).
+		err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate, Options: clause.LockingOptionsSkipLocked}).
+			Where("state IN ('open', 'processing') AND next_check_at <= ?", tx.Now).
 			Order("next_check_at").Limit(sweepBatchSize).Find(&dueCheckouts).Error
 		if err != nil {
 			return err

@@ -81,12 +81,12 @@ func (s *Service) reconcileAccount(ctx context.Context, accountRef string) error
 	return err
 }
 
-func (s *Service) checkPayoutReady(business *model.Business) error {
+func (s *Service) checkPayoutReady(isPayoutReady bool) error {
 	if err := s.checkPaymentsEnabled(); err != nil {
 		return err
 	}
-	if !business.PayoutReady {
-		return apperror.New(apperror.PayoutNotReady, "payoutReady of business %s is false", business.ID)
+	if !isPayoutReady {
+		return apperror.New(apperror.PayoutNotReady, "payoutReady of the business is false")
 	}
 	return nil
 }

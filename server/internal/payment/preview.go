@@ -43,9 +43,12 @@ type Preview struct {
 	FeeBreakdowns   []model.FeeBreakdown
 }
 
-// billableEstimate is an estimate with what a request needs to know of its client and balance.
+// billableEstimate is what a request needs to know of an estimate, its business and its client.
 type billableEstimate struct {
 	model.Estimate
+	model.FeeRates
+	FeePolicy   model.FeePayer
+	PayoutReady bool
 	ClientName  string
 	ClientEmail *string
 	// CommittedAmount is the sum of the base amounts that count toward the total.
@@ -54,11 +57,12 @@ type billableEstimate struct {
 
 const billableEstimateQuery = `
 	SELECT e.id, e.business_id, e.number, e.version, e.title, e.status, e.total, e.proposal_url, e.fee_disclosed,
+		b.fee_payer AS fee_policy, b.payout_ready, b.card_fee_pct, b.card_fee_fixed, b.bank_fee_pct, b.bank_fee_cap,
 		c.name AS client_name, c.email AS client_email,
 		(SELECT COALESCE(SUM(r.base_amount), 0) FROM payment_requests r
 			WHERE r.estimate_id = e.id AND r.business_id = e.business_id
 				AND r.status IN ('requested', 'processing', 'paid')) AS committed_amount
-	FROM estimates e JOIN clients c ON c.id = e.client_id
+	FROM estimates e JOIN businesses b ON b.id = e.business_id JOIN clients c ON c.id = e.client_id
 	WHERE e.business_id = ? AND e.id = ?`
 
 func findBillableEstimate(query *gorm.DB, businessID, estimateID uuid.UUID) (*billableEstimate, error) {
@@ -79,23 +83,17 @@ func (s *Service) PreviewRequest(ctx context.Context, actor model.Actor, input P
 	if err != nil {
 		return nil, err
 	}
-	business, err := s.findBusiness(ctx, actor.BusinessID)
-	if err != nil {
-		return nil, err
-	}
-	return s.calculatePreview(actor, business, estimate, input)
+	return s.calculatePreview(actor, estimate, input)
 }
 
-func (s *Service) calculatePreview(
-	actor model.Actor, business *model.Business, estimate *billableEstimate, input PreviewInput,
-) (*Preview, error) {
+func (s *Service) calculatePreview(actor model.Actor, estimate *billableEstimate, input PreviewInput) (*Preview, error) {
 	if estimate.Status != model.EstimateAccepted {
 		return nil, apperror.New(apperror.EstimateNotAccepted, "estimate %s is %s, not accepted", estimate.ID, estimate.Status)
 	}
-	if err := s.checkPayoutReady(business); err != nil {
+	if err := s.checkPayoutReady(estimate.PayoutReady); err != nil {
 		return nil, err
 	}
-	feePayer := business.FeePayer
+	feePayer := estimate.FeePolicy
 	if input.FeePayer != nil && *input.FeePayer != feePayer {
 		if !actor.IsOwner() {
 			return nil, apperror.New(apperror.OwnerOnly,
@@ -114,7 +112,7 @@ func (s *Service) calculatePreview(
 		return nil, err
 	}
 
-	breakdowns := calculateFeeBreakdowns(baseAmount, input.Methods, feePayer, business.FeeRates)
+	breakdowns := calculateFeeBreakdowns(baseAmount, input.Methods, feePayer, estimate.FeeRates)
 	if len(breakdowns) == 0 {
 		return nil, apperror.NewFieldError("methods", apperror.RuleRequired, "methods %v has neither card nor bank_debit", input.Methods)
 	}

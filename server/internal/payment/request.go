@@ -52,7 +52,7 @@ func (s *Service) insertRequest(tx *database.Tx, actor model.Actor, input Reques
 	if err != nil {
 		return nil, err
 	}
-	preview, err := s.calculatePreview(actor, tx.Business, estimate, input.PreviewInput)
+	preview, err := s.calculatePreview(actor, estimate, input.PreviewInput)
 	if err != nil {
 		return nil, err
 	}
@@ -107,7 +107,7 @@ func buildRequest(tx *database.Tx, estimate *billableEstimate, input RequestInpu
 		FeeAmount:       preview.FeeAmount,
 		ClientCharge:    preview.ClientCharge,
 		NetPayout:       preview.NetPayout,
-		FeeRates:        tx.Business.FeeRates,
+		FeeRates:        estimate.FeeRates,
 		FeeBreakdowns:   preview.FeeBreakdowns,
 		Methods:         input.Methods,
 		Status:          model.PaymentRequested,
@@ -124,10 +124,13 @@ func buildRequest(tx *database.Tx, estimate *billableEstimate, input RequestInpu
 	return request
 }
 
-// ListProposalRequests returns the requests made on one sent version, oldest first.
+// ListProposalRequests returns the requests made on one sent version, oldest first, with
+// only the fields that their client may see.
 func (s *Service) ListProposalRequests(ctx context.Context, proposal *model.Proposal) ([]*model.PaymentRequest, error) {
 	var requests []*model.PaymentRequest
 	err := s.db.Query(ctx).
+		Select("id, amount_kind, is_balance, base_amount, client_charge, methods, status, provider_ref, "+
+			"paid_method, paid_at, refunded_amount, failure_reason").
 		Where("business_id = ? AND estimate_id = ? AND estimate_version = ?", proposal.BusinessID, proposal.EstimateID, proposal.Version).
 		Order("created_at, sync_sequence").Find(&requests).Error
 	return requests, err

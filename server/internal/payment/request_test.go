@@ -155,3 +155,35 @@ func TestAnotherBusinessCannotReadRequestByReusingItsID(t *testing.T) {
 
 	stranger.Post("/payment-requests", body).RequireError(apperror.NotFound)
 }
+
+func (f *fixture) exhaustMailLimit(t *testing.T) {
+	t.Helper()
+	require.NoError(t, f.Query().Exec("UPDATE rate_limits SET use_count = 200").Error)
+}
+
+func TestRequestPastMailLimitIsNotCreated(t *testing.T) {
+	f := newFixture(t, "1000")
+	f.exhaustMailLimit(t)
+
+	f.owner.Post("/payment-requests", f.owner.BuildRequestBody(f.estimate.ID)).RequireError(apperror.EmailLimitExceeded)
+
+	assert.Zero(t, testkit.CountRecords[model.PaymentRequest](f.Kit))
+}
+
+func TestMailLimitDoesNotHoldBackReceipt(t *testing.T) {
+	f := newFixture(t, "1000")
+	request := f.requestPayment()
+	f.exhaustMailLimit(t)
+
+	f.PayRequest(request, fakeprocessor.ScenarioCreditCard)
+
+	assert.Len(t, f.findMail(testkit.ClientEmail, "Receipt"), 1)
+}
+
+func TestMemberCannotChangeFeePolicy(t *testing.T) {
+	f := newFixture(t, "1000")
+
+	f.CreateMember(f.owner).Put("/business/fee-policy", testkit.JSON{"feePayer": "contractor"}).RequireError(apperror.OwnerOnly)
+
+	assert.Equal(t, model.FeePayerClient, f.requestPayment().FeePayer)
+}

@@ -56,6 +56,7 @@ main {
   padding: 24px 16px;
 }
 h1 {
+  margin-bottom: 4px;
   font-size: 22px;
   line-height: 1.25;
 }
@@ -66,6 +67,9 @@ a {
   color: var(--accent);
   font-weight: 600;
   text-decoration: none;
+}
+p a {
+  text-decoration: underline;
 }
 small,
 .muted {

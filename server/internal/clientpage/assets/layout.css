@@ -55,6 +55,9 @@ main {
   justify-content: space-between;
   row-gap: 4px;
 }
+.item {
+  align-items: baseline;
+}
 .grow {
   flex: 1;
   min-width: 0;
@@ -114,8 +117,12 @@ a.row > svg {
   display: grid;
   justify-items: center;
   gap: 4px;
-  padding: 12px 0 8px;
+  padding: 12px 0;
   text-align: center;
+  text-wrap: balance;
+}
+.hero .muted {
+  margin-top: 2px;
 }
 .hero .circle {
   width: 4rem;
@@ -127,7 +134,6 @@ a.row > svg {
   height: 1.875rem;
 }
 .hero.alone {
-  gap: 8px;
   padding-top: 18vh;
 }
 

@@ -26,7 +26,7 @@
   margin-top: 4px;
 }
 .method .badge {
-  margin-block: -3px;
+  padding-block: 1px;
 }
 .method:has(:checked) {
   border-color: var(--primary);

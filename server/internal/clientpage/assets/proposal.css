@@ -13,9 +13,6 @@
   padding: 12px 0;
   white-space: nowrap;
 }
-.item {
-  align-items: baseline;
-}
 .item strong {
   white-space: pre-line;
 }
