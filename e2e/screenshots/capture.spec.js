@@ -79,6 +79,7 @@ test('capture list offline, without a depth sensor', async ({
   await phone.setOnline(false);
   await addNote(page, TEXT_CAPTURE.text);
   await getButton(page, 'Document').click();
+  await expect(getButton(page, 'Open document page 1')).toBeVisible();
   await getButton(page, 'Measure').click();
   await fillRoom(page, {
     name: 'Living room with the bay window',

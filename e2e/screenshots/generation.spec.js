@@ -51,7 +51,7 @@ test('assistant not set up', async ({
   business,
   captureScreen,
 }) => {
-  await page.route('**/api/me', async route => {
+  await page.route('**/me', async route => {
     const response = await route.fetch();
     await route.fulfill({
       response,
@@ -59,5 +59,6 @@ test('assistant not set up', async ({
     });
   });
   await launchCapture({ page, phone, business }, { captures: [TEXT_CAPTURE] });
+  await expect(page.getByText('assistant isn’t set up')).toBeVisible();
   await captureScreen('capture-assistant-off');
 });

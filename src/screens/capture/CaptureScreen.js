@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState';
+import { IconCircle } from '../../components/IconCircle';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { selectCaptures } from '../../store/captures';
 import { spacing } from '../../theme';
@@ -27,10 +29,13 @@ function DraftIntroduction({ estimateId, captures }) {
       <CaptureTiles estimateId={estimateId} captures={captures} />
       <SyncBanner />
       {captures.length === 0 && (
-        <Text color="textMuted" align="center" style={styles.hint}>
-          Talk through the job, take photos and measure, in any order. The
-          assistant turns it all into an estimate for you to check.
-        </Text>
+        <Column gap={spacing.sm} style={styles.hint}>
+          <IconCircle icon="creation" tone="assistant" size={56} />
+          <Text color="textMuted" align="center">
+            Talk, take photos and measure, in any order. The assistant turns it
+            into an estimate for you to check.
+          </Text>
+        </Column>
       )}
     </>
   );
@@ -88,6 +93,7 @@ function LoadedCaptureScreen({ navigation, estimateId }) {
       ) : (
         <ReadOnlyIntroduction hasCaptures={hasCaptures} />
       )}
+      {!isDraft && <SyncBanner />}
       <FloorTotal
         estimateId={estimateId}
         minRoomCount={2}
@@ -115,6 +121,11 @@ export function CaptureScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   content: { gap: 10 },
-  hint: { padding: spacing.gutter },
+  hint: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.gutter,
+  },
   floorTotal: { padding: spacing.xs },
 });

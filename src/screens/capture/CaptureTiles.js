@@ -46,6 +46,8 @@ export function CaptureTiles({ estimateId, captures }) {
     useCaptureSources(estimateId, captures);
   const [isChoosingPhotoSource, setIsChoosingPhotoSource] = useState(false);
 
+  const isImporting = Boolean(importProgress);
+
   return (
     <>
       <Column gap={TILE_GAP}>
@@ -58,6 +60,7 @@ export function CaptureTiles({ estimateId, captures }) {
           <Tile
             icon="camera-outline"
             label="Photos"
+            isDisabled={isImporting}
             onPress={() => setIsChoosingPhotoSource(true)}
           />
           {canScanRooms && (
@@ -82,6 +85,7 @@ export function CaptureTiles({ estimateId, captures }) {
           <Tile
             icon="file-document-outline"
             label="Document"
+            isDisabled={isImporting}
             onPress={() => startSource('documentScanner')}
           />
         </Row>

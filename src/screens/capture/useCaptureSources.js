@@ -77,6 +77,7 @@ export function useCaptureSources(estimateId, captures) {
     }
   }, [denial, device]);
 
+  // Runs in the background, so that the user can add other kinds meanwhile. Never rejects.
   async function importImages(kind, files) {
     const noun = CAPTURE_NOUNS[kind];
     const { remainingCount, limitMessage } = getCaptureAllowance(
@@ -132,12 +133,12 @@ export function useCaptureSources(estimateId, captures) {
 
   async function openSource(sourceName, remainingCount) {
     if (sourceName === 'library') {
-      await importImages(
+      importImages(
         'photo',
         (await device.imagePicker.pickImages({ limit: remainingCount })) ?? [],
       );
     } else if (sourceName === 'documentScanner') {
-      await importImages(
+      importImages(
         'document',
         (await device.documentScanner.scanPages()) ?? [],
       );

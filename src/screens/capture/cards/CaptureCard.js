@@ -43,7 +43,7 @@ export function CaptureCard({ captures, children }) {
       {children}
       {failedCaptures.length > 0 && (
         <FailureStrip
-          message="The upload failed. It’s safe on this phone."
+          message="Saved on this phone only."
           retryLabel="Retry upload"
           onRetry={retryUploads}
         />

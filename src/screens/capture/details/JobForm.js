@@ -1,6 +1,7 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { ChipGroup } from '../../../components/Chip';
 import { FormField } from '../../../components/FormField';
 import { Screen } from '../../../components/Screen';
 import { createTextRules, LIMITS } from '../../../domain/validation';
@@ -19,6 +20,14 @@ import { ClientSection } from './ClientSection';
 const TITLE_RULES = createTextRules(LIMITS.estimate.title, {
   required: 'Give the job a title.',
 });
+
+const TITLE_OPTIONS = [
+  'New flooring',
+  'Bathroom tile',
+  'Backsplash',
+  'Kitchen remodel',
+  'Floor repair',
+].map(title => ({ value: title, label: title }));
 
 /**
  * A screen that asks for an estimate's client and title.
@@ -45,6 +54,11 @@ export function JobForm({
       clientId: initialFields.clientId ?? '',
       title: initialFields.title ?? '',
     },
+  });
+  const isTitleEmpty = useWatch({
+    control: form.control,
+    name: 'title',
+    compute: title => title === '',
   });
   const draft = useFormDraft(draftKey, form);
 
@@ -82,6 +96,15 @@ export function JobForm({
         style={styles.title}
         onSubmitEditing={() => form.handleSubmit(values => save.run(values))()}
       />
+      {isTitleEmpty && (
+        <ChipGroup
+          label="Common jobs"
+          options={TITLE_OPTIONS}
+          onChange={title =>
+            form.setValue('title', title, { shouldValidate: true })
+          }
+        />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { MemoryApi } from '../../../../dev/memoryApi/MemoryApi';
 import { renderApp } from '../../../../dev/testKit/renderApp';
 import { renderCapture } from '../../../../dev/testKit/renderCapture';
@@ -50,6 +50,16 @@ test('asks only for a title when opened for a client', async () => {
       { clientId: clients[0].id },
     ]),
   );
+});
+
+test('fills the title from a common job', async () => {
+  await renderNewEstimate(['Ana']);
+
+  await userEvent.press(
+    await screen.findByRole('radio', { name: 'Backsplash' }),
+  );
+
+  expect(screen.getByLabelText('Job title')).toHaveDisplayValue('Backsplash');
 });
 
 test('creates the first client together with the estimate', async () => {

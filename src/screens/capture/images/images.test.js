@@ -77,6 +77,17 @@ test('keeps the other photos when one is unreadable', async () => {
   expect(await findButton('Open photo 1')).toBeOnTheScreen();
 });
 
+test('allows other captures while photos are being added', async () => {
+  const { device } = await renderCapture();
+  jest.spyOn(device.images, 'resize').mockReturnValue(new Promise(() => {}));
+  await pickFromLibrary();
+  await screen.findByText('Adding photo 1 of 1');
+
+  await pressButton('Note');
+
+  expect(await findButton('Save note')).toBeOnTheScreen();
+});
+
 test('adds a scanned page as a document', async () => {
   const phone = await renderCapture();
 

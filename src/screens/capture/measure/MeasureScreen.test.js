@@ -48,6 +48,18 @@ describe('a typed room', () => {
     ).toBeOnTheScreen();
   });
 
+  test('numbers a suggested name that another room has', async () => {
+    await renderCapture();
+    await pressButton('Measure');
+    await fillRoom('Bedroom', '12', '10');
+
+    await pressButton('Save and add next room');
+
+    expect(
+      await screen.findByRole('radio', { name: 'Bedroom 2' }),
+    ).toBeOnTheScreen();
+  });
+
   test('keeps the ceiling height for the next room', async () => {
     await renderCapture();
     await pressButton('Measure');

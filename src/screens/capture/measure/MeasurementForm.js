@@ -8,7 +8,6 @@ import { getNextFieldProps } from '../../../components/fieldProps';
 import { FormField } from '../../../components/FormField';
 import { ListRow } from '../../../components/ListRow';
 import { formatQuantity, UNIT_LABELS, UNITS } from '../../../domain/format';
-import { formatLength } from '../../../domain/lengths';
 import { addCapture, updateCapture } from '../../../store/captures';
 import { useAsyncAction } from '../../../store/useAsyncAction';
 import { useFormDraft } from '../../../store/useFormDraft';
@@ -17,24 +16,16 @@ import { SaveButton } from '../../forms/SaveButton';
 import { CaptureDetailScreen } from '../CaptureDetailScreen';
 import {
   MEASUREMENT_RULES,
-  parseMeasuredValue,
   toMeasurementFields,
   toMeasurementValues,
 } from './measurementFields';
+import { getLengthHint } from './roomFields';
 import { LENGTH_KEYBOARD_TYPE } from './RoomInputs';
 
 const UNIT_OPTIONS = UNITS.map(unit => ({
   value: unit,
   label: UNIT_LABELS[unit],
 }));
-
-function getValueHint(text, unit) {
-  if (unit !== 'lf') {
-    return undefined;
-  }
-  const { value } = parseMeasuredValue(text, unit);
-  return value === undefined ? 'Feet and inches' : `= ${formatLength(value)}`;
-}
 
 function MeasurementInputs({ form }) {
   const { control } = form;
@@ -60,7 +51,7 @@ function MeasurementInputs({ form }) {
         rules={MEASUREMENT_RULES.value}
         label="Measurement"
         suffix={UNIT_LABELS[unitField.value]}
-        hint={getValueHint(valueText, unitField.value)}
+        hint={unitField.value === 'lf' && getLengthHint(valueText)}
         keyboardType={LENGTH_KEYBOARD_TYPE}
         autoCorrect={false}
         enterKeyHint="done"

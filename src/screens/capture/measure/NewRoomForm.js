@@ -70,10 +70,10 @@ export function NewRoomForm({ estimateId, children }) {
         minRoomCount={1}
         style={styles.total}
       />
-      <Row gap={spacing.sm} align="stretch" stacksOnLargeText>
+      <Row gap={spacing.sm} stacksOnLargeText>
         <Button
           title={hasNothingToSave ? 'Done' : 'Save'}
-          variant="outline"
+          variant="text"
           onPress={
             hasNothingToSave
               ? () => navigation.goBack()
@@ -92,12 +92,12 @@ export function NewRoomForm({ estimateId, children }) {
   return (
     <CaptureDetailScreen title="Measure" scrollRef={scrollRef} footer={footer}>
       {children}
-      <RoomInputs form={form} />
+      <RoomInputs form={form} estimateId={estimateId} />
     </CaptureDetailScreen>
   );
 }
 
 const styles = StyleSheet.create({
   total: { marginBottom: spacing.xs },
-  next: { flex: 1 },
+  next: { flexGrow: 1, flexShrink: 1 },
 });

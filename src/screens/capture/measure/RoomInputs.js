@@ -1,13 +1,19 @@
 import { useWatch } from 'react-hook-form';
 import { Platform, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import { Card } from '../../../components/Card';
 import { ChipGroup } from '../../../components/Chip';
 import { getNextFieldProps } from '../../../components/fieldProps';
 import { FormField } from '../../../components/FormField';
 import { Column, Row } from '../../../components/Stack';
-import { formatLength, parseLength } from '../../../domain/lengths';
-import { spacing } from '../../../theme';
-import { ROOM_RULES, toRoomFields } from './roomFields';
+import { selectRoomScans } from '../../../store/captures';
+import { spacing, useIsLargeText } from '../../../theme';
+import {
+  getLengthHint,
+  ROOM_RULES,
+  suggestRoomNames,
+  toRoomFields,
+} from './roomFields';
 import { RoomSummary } from './RoomSummary';
 
 // The keyboards that show digits together with ', " and /.
@@ -16,42 +22,39 @@ export const LENGTH_KEYBOARD_TYPE = Platform.select({
   default: 'visible-password',
 });
 
-const NAME_OPTIONS = [
-  'Kitchen',
-  'Bathroom',
-  'Hall',
-  'Living room',
-  'Bedroom',
-  'Dining room',
-  'Entry',
-  'Closet',
-  'Laundry',
-  'Basement',
-].map(name => ({ value: name, label: name }));
-
 function LengthField({ form, name, nextName, ...fieldProps }) {
-  const { value } = parseLength(useWatch({ control: form.control, name }));
+  const text = useWatch({ control: form.control, name });
+  const isLargeText = useIsLargeText();
   return (
     <FormField
       control={form.control}
       name={name}
       rules={ROOM_RULES[name]}
-      hint={
-        value === undefined ? 'Feet and inches' : `= ${formatLength(value)}`
-      }
+      hint={getLengthHint(text)}
       keyboardType={LENGTH_KEYBOARD_TYPE}
       autoCorrect={false}
       autoCapitalize="none"
       selectTextOnFocus
-      style={styles.half}
+      style={!isLargeText && styles.half}
       {...getNextFieldProps(form, nextName)}
       {...fieldProps}
     />
   );
 }
 
-/** The fields of a room, followed by its plan and areas once they are valid. */
-export function RoomInputs({ form }) {
+/**
+ * The fields of a room, followed by its plan and areas once they are valid.
+ *
+ * @param {{form: import('react-hook-form').UseFormReturn, estimateId: string, roomId?: string}} props
+ */
+export function RoomInputs({ form, estimateId, roomId }) {
+  const isLargeText = useIsLargeText();
+  const rooms = useSelector(state => selectRoomScans(state, estimateId));
+  const otherRooms = rooms.filter(({ id }) => id !== roomId);
+  const nameOptions = suggestRoomNames(otherRooms).map(name => ({
+    value: name,
+    label: name,
+  }));
   const values = useWatch({ control: form.control });
   const room = toRoomFields(values);
 
@@ -75,7 +78,7 @@ export function RoomInputs({ form }) {
         />
         <ChipGroup
           label="Common rooms"
-          options={NAME_OPTIONS}
+          options={nameOptions}
           value={values.name}
           layout="scroll"
           onChange={chooseName}
@@ -113,7 +116,7 @@ export function RoomInputs({ form }) {
           inputMode="numeric"
           selectTextOnFocus
           enterKeyHint="done"
-          style={styles.half}
+          style={!isLargeText && styles.half}
         />
       </Row>
       {room && (

@@ -114,7 +114,11 @@ export function SavedRoomForm({ capture, room, scan, isReadOnly }) {
       ) : (
         <>
           <RestoredDraftNotice form={form} draft={draft} />
-          <RoomInputs form={form} />
+          <RoomInputs
+            form={form}
+            estimateId={capture.estimateId}
+            roomId={room.id}
+          />
         </>
       )}
     </CaptureDetailScreen>

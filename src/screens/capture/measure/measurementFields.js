@@ -12,7 +12,7 @@ import {
 const VALUE_LIMITS = LIMITS.capture.value;
 
 /** Linear feet may be typed in feet and inches. */
-export function parseMeasuredValue(text, unit) {
+function parseMeasuredValue(text, unit) {
   if (unit !== 'lf') {
     return parseQuantity(text);
   }

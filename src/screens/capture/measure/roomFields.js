@@ -13,6 +13,18 @@ import {
 } from '../../../domain/validation';
 
 const DEFAULT_HEIGHT_FT = 8;
+const COMMON_NAMES = [
+  'Kitchen',
+  'Bathroom',
+  'Hall',
+  'Bedroom',
+  'Living room',
+  'Dining room',
+  'Entry',
+  'Closet',
+  'Laundry',
+  'Basement',
+];
 
 function createLengthRules(limits, required) {
   return createTextRules(LIMITS.roomScan.name, {
@@ -31,6 +43,26 @@ export const ROOM_RULES = {
   heightFt: createLengthRules(LIMITS.roomScan.heightFt, 'Enter the height.'),
   openings: createQuantityRules(LIMITS.roomScan.openings),
 };
+
+/** Echoes `text` in feet and inches, unless it is unreadable or already written that way. */
+export function getLengthHint(text) {
+  const { value, error } = parseLength(text);
+  return error || formatLength(value) === text
+    ? 'Feet and inches'
+    : `= ${formatLength(value)}`;
+}
+
+/** Numbers a name that one of `otherRooms` already has: `Bedroom 2`. */
+export function suggestRoomNames(otherRooms) {
+  const usedNames = new Set(otherRooms.map(room => room.name));
+  return COMMON_NAMES.map(commonName => {
+    let name = commonName;
+    for (let number = 2; usedNames.has(name); number++) {
+      name = `${commonName} ${number}`;
+    }
+    return name;
+  });
+}
 
 /** The form of a new room, which most likely has the previous room's ceiling. */
 export function createBlankRoomValues(previousRoom) {

@@ -6,6 +6,8 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { Icon } from '../../../components/Icon';
+import { Spinner } from '../../../components/Spinner';
+import { Touchable } from '../../../components/Touchable';
 import { makeStyles, radii, spacing } from '../../../theme';
 
 const RECORD_BUTTON_SIZE = 88;
@@ -78,6 +80,31 @@ export function RecordButton({ isHeld, onHold, onLock, onRelease }) {
           <Icon name="microphone" size={40} color="onPrimary" />
         </Animated.View>
       </GestureDetector>
+    </View>
+  );
+}
+
+/** Takes the position of a locked RecordButton. @param {{isSaving: boolean, onPress: () => void}} props */
+export function StopButton({ isSaving, onPress }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <View style={[styles.track, styles.heldTrack]}>
+        <Icon name="lock" color="danger" />
+      </View>
+      <Touchable
+        aria-label="Stop and save"
+        aria-busy={isSaving}
+        isDisabled={isSaving}
+        style={[styles.button, styles.heldButton]}
+        onPress={onPress}
+      >
+        {isSaving ? (
+          <Spinner aria-hidden color="onPrimary" />
+        ) : (
+          <Icon name="stop" size={40} color="onPrimary" />
+        )}
+      </Touchable>
     </View>
   );
 }

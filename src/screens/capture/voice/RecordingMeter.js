@@ -9,6 +9,7 @@ import { MAX_DURATION_SEC } from './useRecording';
 import { Waveform } from './Waveform';
 
 const WARNING_REMAINING_SEC = 60;
+const METER_HEIGHT = 64;
 
 /** @param {{isRecording: boolean, durationSec: number, recentLevels: number[]}} props */
 export function RecordingMeter({ isRecording, durationSec, recentLevels }) {
@@ -20,9 +21,9 @@ export function RecordingMeter({ isRecording, durationSec, recentLevels }) {
         {isRecording ? (
           <Badge label="Recording" tone="danger" icon="record" />
         ) : (
-          <Badge label="Microphone off" icon="microphone-off" />
+          <Badge label="Ready" icon="microphone-outline" />
         )}
-        <Text role="timer" variant="amount" isTabular>
+        <Text role="timer" variant="amount" isTabular style={styles.timer}>
           {formatTimer(durationSec)}
         </Text>
         <Text
@@ -35,21 +36,26 @@ export function RecordingMeter({ isRecording, durationSec, recentLevels }) {
             : `Up to ${MAX_DURATION_SEC / 60} minutes`}
         </Text>
       </Column>
-      <Waveform
-        levels={recentLevels}
-        height={64}
-        progress={isRecording ? 1 : 0}
-        color="danger"
-      />
-      <Text color="textMuted" align="center">
-        Walk the job and say what you see: what comes out, what goes in, and
-        anything that needs repair.
-      </Text>
+      {isRecording ? (
+        <Waveform
+          levels={recentLevels}
+          height={METER_HEIGHT}
+          progress={1}
+          color="danger"
+        />
+      ) : (
+        <Text color="textMuted" align="center" style={styles.prompt}>
+          Walk the job and say what you see: what comes out, what goes in, and
+          anything that needs repair.
+        </Text>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'center' },
+  timer: { fontSize: 52, lineHeight: 58 },
+  prompt: { minHeight: METER_HEIGHT },
   summary: { alignItems: 'center' },
 });

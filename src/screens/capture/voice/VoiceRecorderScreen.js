@@ -9,12 +9,11 @@ import { showToast } from '../../../components/Toast';
 import { formatDuration } from '../../../domain/durations';
 import { addCapture } from '../../../store/captures';
 import { describeError } from '../../../store/errors';
-import { RecordButton } from './RecordButton';
+import { RecordButton, StopButton } from './RecordButton';
 import { RecordingMeter } from './RecordingMeter';
 import { useRecording } from './useRecording';
 
-const SAVED_MESSAGES = {
-  stop: duration => `Voice note saved, ${duration}.`,
+const EARLY_END_MESSAGES = {
   interruption: duration =>
     `The recording was interrupted. The first ${duration} is saved.`,
   timeLimit: () =>
@@ -76,10 +75,12 @@ export function VoiceRecorderScreen({ navigation, route }) {
       });
       return;
     }
-    showToast({
-      tone: reason === 'stop' ? 'success' : 'warning',
-      message: SAVED_MESSAGES[reason](formatDuration(durationSec)),
-    });
+    if (reason !== 'stop') {
+      showToast({
+        tone: 'warning',
+        message: EARLY_END_MESSAGES[reason](formatDuration(durationSec)),
+      });
+    }
     if (navigation.isFocused()) {
       navigation.goBack();
     }
@@ -99,12 +100,10 @@ export function VoiceRecorderScreen({ navigation, route }) {
 
   const handsFreeControls = (
     <>
-      <Button
-        title="Stop and save"
-        icon="stop"
-        isLoading={isSaving}
-        onPress={stopRecording}
-      />
+      <StopButton isSaving={isSaving} onPress={stopRecording} />
+      <Text variant="caption" align="center">
+        {isSaving ? 'Saving…' : 'Hands-free. Tap to stop and save.'}
+      </Text>
       <Button
         title="Discard"
         variant="dangerText"

@@ -92,7 +92,7 @@ describe('recording', () => {
     await pressButton('Discard');
     await pressButton('Discard recording');
 
-    expect(await screen.findByText('Microphone off')).toBeOnTheScreen();
+    expect(await screen.findByText('Ready')).toBeOnTheScreen();
     expect(device.files.save).not.toHaveBeenCalled();
   });
 
