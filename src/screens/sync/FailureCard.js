@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Text } from '../../components/Text';
 import {
   discardFailedChanges,
@@ -38,10 +37,9 @@ export function FailureCard({ failure, onSavedAsNew }) {
       onSavedAsNew(id);
     }
   });
-  const discard = useAsyncAction(() => {
-    setIsConfirming(false);
-    return dispatch(discardFailedChanges(failure.id));
-  });
+  const discard = useAsyncAction(() =>
+    dispatch(discardFailedChanges(failure.id)),
+  );
   const values = listFailedValues(failure, state);
 
   return (
@@ -54,28 +52,41 @@ export function FailureCard({ failure, onSavedAsNew }) {
     >
       <Text>{describeFailure(failure)}</Text>
       {values.length > 0 ? <ValueList items={values} /> : null}
-      <ActionRow>
-        <Button
-          title={getRecoveryLabel(failure)}
-          isCompact
-          isLoading={recover.isPending}
-          onPress={recover.run}
-        />
-        <Button
-          title="Discard"
-          variant="dangerText"
-          onPress={() => setIsConfirming(true)}
-        />
-      </ActionRow>
-      <ConfirmSheet
-        isVisible={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        title="Discard this change?"
-        message={describeDiscard(failure)}
-        confirmLabel="Discard change"
-        isDestructive
-        onConfirm={discard.run}
-      />
+      {isConfirming ? (
+        <>
+          <Text role="alert" variant="bodyStrong" color="danger">
+            {describeDiscard(failure)}
+          </Text>
+          <ActionRow>
+            <Button
+              title="Discard change"
+              variant="danger"
+              isCompact
+              isLoading={discard.isPending}
+              onPress={discard.run}
+            />
+            <Button
+              title="Keep it"
+              variant="text"
+              onPress={() => setIsConfirming(false)}
+            />
+          </ActionRow>
+        </>
+      ) : (
+        <ActionRow>
+          <Button
+            title={getRecoveryLabel(failure)}
+            isCompact
+            isLoading={recover.isPending}
+            onPress={recover.run}
+          />
+          <Button
+            title="Discard"
+            variant="dangerText"
+            onPress={() => setIsConfirming(true)}
+          />
+        </ActionRow>
+      )}
     </ReviewCard>
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -27,7 +27,8 @@ export function SyncSheet({ isVisible, onClose }) {
   function handleSavedAsNew({ entity }, id) {
     if (entity === 'estimate') {
       onClose();
-      navigation.navigate('Editor', { estimateId: id });
+      // Pushed, because navigating from an open editor would reuse its form for the new draft.
+      navigation.dispatch(StackActions.push('Editor', { estimateId: id }));
     }
     showToast({
       tone: 'success',

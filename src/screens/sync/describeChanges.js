@@ -110,7 +110,7 @@ export function describeDiscard({ changes }) {
     return 'Nothing will be deleted.';
   }
   return changes.some(({ operation }) => operation !== 'update')
-    ? 'What you added, and everything in it, will be removed from this phone. This can’t be undone.'
+    ? 'What you added will be removed from this phone. This can’t be undone.'
     : 'Your edits will be removed from this phone. This can’t be undone.';
 }
 
@@ -138,7 +138,12 @@ function listChangeValues(change, failure, state) {
     return [];
   }
   const verb = operation === 'create' ? 'Added' : 'Removed';
-  return [{ label: name ? `${verb} · ${label}` : verb, value: name ?? label }];
+  return [
+    {
+      label: name ? `${label} ${verb.toLowerCase()}` : verb,
+      value: name ?? label,
+    },
+  ];
 }
 
 /** @returns {{label: string, value: string}[]} What the user entered, up to a few values. */
