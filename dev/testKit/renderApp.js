@@ -1,3 +1,4 @@
+/* global afterAll, beforeEach */
 import { act, configure, render, screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { AppShell } from '../../src/App';

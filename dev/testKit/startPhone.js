@@ -1,3 +1,4 @@
+/* global afterEach */
 import { SESSION_TOKEN } from '../memoryApi/accountHandlers';
 import { API_URL, MemoryApi } from '../memoryApi/MemoryApi';
 import { createTestDevice } from '../testDevice/createTestDevice';

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { runInWorkspace } from './thunkHelpers';
 
-export const selectIsEstimateLoaded = (state, estimateId) =>
+const selectIsEstimateLoaded = (state, estimateId) =>
   state.sync.loadedEstimateIds.includes(estimateId);
 
 /** Loads an estimate with its client and every record that belongs to it. */
