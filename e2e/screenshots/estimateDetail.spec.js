@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   chooseAction,
   getTimelineEntry,
@@ -30,6 +32,20 @@ async function closeSheet(page) {
 
 const waitForEvent = (page, text) =>
   expect(getTimelineEntry(page, text)).toBeVisible();
+
+/** Produces the states that only the passing of days or a mail server can cause. */
+function rewriteFirstPull(page, editRecords) {
+  return page.route('**/sync?since=0', async route => {
+    const records = await (await route.fetch()).json();
+    editRecords(records);
+    await route.fulfill({ json: records });
+  });
+}
+
+function appendEvent(events, kind) {
+  const occurredAt = new Date().toISOString();
+  events.push({ ...events.at(-1), id: randomUUID(), kind, occurredAt });
+}
 
 test('awaiting a decision', async ({
   page,
@@ -119,6 +135,45 @@ test('a bank debit', async ({ page, phone, business, captureScreen }) => {
   await payRequest(business, await business.requestPayment(estimate));
   await waitForEvent(page, 'paid by credit card');
   await captureScreen('estimate-paid');
+});
+
+test('expired', async ({ page, phone, business, captureScreen }) => {
+  const estimate = await business.createSentEstimate(KITCHEN_JOB);
+  await rewriteFirstPull(page, ({ estimates, timelineEvents }) => {
+    estimates[0].status = 'expired';
+    appendEvent(timelineEvents, 'expired');
+  });
+  await phone.launchApp(business.owner);
+  await openEstimate(page, estimate);
+  await waitForEvent(page, 'Expired');
+  await captureScreen('estimate-expired');
+});
+
+test('undelivered, then deleted by a teammate', async ({
+  page,
+  phone,
+  business,
+  captureScreen,
+}) => {
+  const estimate = await business.createSentEstimate(KITCHEN_JOB);
+  await rewriteFirstPull(page, ({ timelineEvents }) =>
+    appendEvent(timelineEvents, 'delivery_failed'),
+  );
+  await phone.launchApp(business.owner);
+  await openEstimate(page, estimate);
+  await waitForEvent(page, 'couldn’t be delivered');
+  await captureScreen('estimate-undelivered');
+
+  await business.pushChanges([
+    {
+      entity: 'estimate',
+      id: estimate.id,
+      operation: 'delete',
+      baseFields: { status: 'sent', version: 1 },
+    },
+  ]);
+  await expect(page.getByText('This estimate was deleted')).toBeVisible();
+  await captureScreen('estimate-deleted');
 });
 
 test('long names and amounts, offline', async ({

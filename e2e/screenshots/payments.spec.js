@@ -77,6 +77,12 @@ test.describe('when the client covers the fee', () => {
     await business.requestPayment(estimate);
     await expect(page.getByText('Nothing left to request')).toBeVisible();
     await captureScreen('request-payment-nothing-left');
+
+    await business.owner.callApi('POST', `/estimates/${estimate.id}/revise`, {
+      data: { expectedStatus: 'accepted', expectedVersion: 1 },
+    });
+    await expect(page.getByText('Not accepted yet')).toBeVisible();
+    await captureScreen('request-payment-not-accepted');
   });
 
   test('fee policy', async ({ page, phone, business, captureScreen }) => {

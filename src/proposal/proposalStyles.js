@@ -4,6 +4,7 @@ export const PROPOSAL_STYLES = `
 @page { size: letter; margin: 0.5in; }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html {
+  background: #fff;
   -webkit-text-size-adjust: 100%;
   -webkit-print-color-adjust: exact;
   print-color-adjust: exact;
@@ -17,7 +18,7 @@ body {
 }
 main { width: 720px; }
 @media screen {
-  main { width: 816px; min-height: 1056px; margin: 0 auto; padding: 48px; background: #fff; }
+  main { width: 816px; margin: 0 auto; padding: 48px; }
 }
 table { width: 100%; border-spacing: 0; }
 th, td { text-align: left; vertical-align: top; }

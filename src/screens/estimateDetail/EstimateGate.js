@@ -4,6 +4,7 @@ import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { describeError } from '../../store/errors';
 import { useEstimateDetails } from '../../store/useEstimateDetails';
+import { SyncBanner } from '../sync/SyncBanner';
 import { replaceEstimateScreens } from './estimateNavigation';
 import { useEstimateRecords } from './useEstimateRecords';
 
@@ -23,6 +24,7 @@ export function EstimateGate({ estimateId, title, children }) {
   }
   return (
     <Screen title={title}>
+      <SyncBanner />
       {error && <ErrorState message={describeError(error)} onRetry={reload} />}
       {!error && !isLoaded && <SkeletonRows rowCount={5} />}
       {!error && isLoaded && (

@@ -11,10 +11,18 @@ export function EstimateSummary({ estimate, client, isPaidInFull }) {
   const badge = ESTIMATE_BADGES[estimate.status];
   return (
     <Column gap={0}>
-      <Text color="onHeaderMuted" numberOfLines={2}>
-        {client.name} · {estimate.title}
-      </Text>
-      <Row gap={0} justify="space-between" isWrapping style={styles.figures}>
+      <Row gap={spacing.xs}>
+        <Text color="onHeaderMuted" numberOfLines={1} style={styles.name}>
+          {client.name}
+        </Text>
+        <Text aria-hidden color="onHeaderMuted">
+          ·
+        </Text>
+        <Text color="onHeaderMuted" numberOfLines={1} style={styles.name}>
+          {estimate.title}
+        </Text>
+      </Row>
+      <Row gap={spacing.xs} justify="space-between" isWrapping>
         <Text variant="amount" color="onHeader" isTabular>
           {formatMoney(estimate.total)}
         </Text>
@@ -24,4 +32,4 @@ export function EstimateSummary({ estimate, client, isPaidInFull }) {
   );
 }
 
-const styles = StyleSheet.create({ figures: { columnGap: spacing.sm } });
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

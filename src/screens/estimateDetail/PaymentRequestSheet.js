@@ -35,7 +35,7 @@ function describeProgress(request, timeZone) {
     : `${requested} · ${PAYMENT_BADGES[request.status].label}`;
 }
 
-function LinkButtons({ request, records }) {
+function LinkButtons({ request, records, onCopied }) {
   const { copyLink, shareLink } = useLinkActions();
   return (
     <Row gap={spacing.sm} stacksOnLargeText>
@@ -57,7 +57,7 @@ function LinkButtons({ request, records }) {
         variant="tinted"
         isCompact
         style={styles.linkButton}
-        onPress={() => copyLink(request.linkUrl)}
+        onPress={() => copyLink(request.linkUrl).then(onCopied)}
       />
     </Row>
   );
@@ -99,7 +99,7 @@ export function PaymentRequestSheet({
   const footer =
     request.status === 'requested' ? (
       <>
-        <LinkButtons request={request} records={records} />
+        <LinkButtons request={request} records={records} onCopied={onClose} />
         <Button
           title="Cancel request"
           variant="dangerText"

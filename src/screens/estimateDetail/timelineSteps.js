@@ -2,18 +2,34 @@ import { formatTimestamp } from '../../domain/dates';
 import { formatMoney } from '../../domain/format';
 import { FUNDING_METHOD_LABELS, getAmountLabel } from '../../domain/payments';
 
+const GENERIC_LABEL = 'Payment';
 const CHANNEL_LABELS = { email: 'e-mail', sms: 'text' };
 
 function describeDelivery(verb, { deliveryChannel, detail }) {
   return {
     title: `${verb} by ${CHANNEL_LABELS[deliveryChannel]}`,
-    note: detail,
+    detail,
     icon: deliveryChannel === 'sms' ? 'message-text-outline' : 'email-outline',
     tone: 'primary',
   };
 }
 
-/** Each function takes the event, and for a payment event its request and that request's label. */
+function getEventLabel(request) {
+  const isNamed = request?.amountKind === 'deposit' || request?.isBalance;
+  return isNamed ? getAmountLabel(request) : GENERIC_LABEL;
+}
+
+function describePayment(request, label) {
+  const subject = label === GENERIC_LABEL ? 'Paid' : `${label} paid`;
+  return request?.paidMethod
+    ? `${subject} by ${FUNDING_METHOD_LABELS[request.paidMethod]}`
+    : subject;
+}
+
+/**
+ * Each function takes the event, and for a payment event its request and that request's label.
+ * A `note` follows the time; a `detail` gets its own line.
+ */
 const EVENT_DESCRIBERS = {
   created: () => ({ title: 'Created', icon: 'plus' }),
   sent: event =>
@@ -26,7 +42,7 @@ const EVENT_DESCRIBERS = {
   resent: event => describeDelivery('Sent again', event),
   delivery_failed: ({ detail }) => ({
     title: 'E-mail couldn’t be delivered',
-    note: detail,
+    detail,
     icon: 'email-alert-outline',
     tone: 'danger',
   }),
@@ -38,7 +54,7 @@ const EVENT_DESCRIBERS = {
   }),
   declined: ({ detail }) => ({
     title: 'Declined',
-    note: detail && `“${detail}”`,
+    detail: detail && `“${detail}”`,
     icon: 'close',
     tone: 'danger',
   }),
@@ -53,23 +69,21 @@ const EVENT_DESCRIBERS = {
     icon: 'send',
     tone: 'primary',
   }),
-  payment_processing: (_, __, label) => ({
-    title: `${label} on its way`,
-    note: 'clears in a few business days',
+  payment_processing: () => ({
+    title: 'Bank payment on its way',
+    detail: 'It takes a few business days to clear.',
     icon: 'bank-outline',
     tone: 'warning',
   }),
   payment_paid: ({ amount }, request, label) => ({
-    title: request?.paidMethod
-      ? `${label} paid by ${FUNDING_METHOD_LABELS[request.paidMethod]}`
-      : `${label} paid`,
+    title: describePayment(request, label),
     note: `you get ${formatMoney(amount)}`,
     icon: 'currency-usd',
     tone: 'success',
   }),
   payment_failed: ({ detail }, _, label) => ({
     title: `${label} failed`,
-    note: detail,
+    detail,
     icon: 'alert-outline',
     tone: 'danger',
   }),
@@ -103,17 +117,18 @@ export function createTimelineSteps(events, paymentRequests, timeZone) {
       const request = paymentRequests.find(
         ({ id }) => id === event.paymentRequestId,
       );
-      const label = request ? getAmountLabel(request) : 'Payment';
-      const { note, ...step } = EVENT_DESCRIBERS[event.kind](
+      const label = getEventLabel(request);
+      const { note, detail, ...step } = EVENT_DESCRIBERS[event.kind](
         event,
         request,
         label,
       );
       const time = formatTimestamp(event.occurredAt, timeZone);
+      const summary = note ? `${time} · ${note}` : time;
       return {
-        key: event.id,
-        subtitle: note ? `${time} · ${note}` : time,
         ...step,
+        key: event.id,
+        subtitle: detail ? `${summary}\n${detail}` : summary,
       };
     })
     .reverse();

@@ -41,8 +41,7 @@ export function FeePayerChoice({ value, onChange, rates, isDisabled = false }) {
           Who covers the card fee?
         </Text>
         <Text color="textMuted">
-          Here is a {formatMoney(EXAMPLE_AMOUNT)} credit card payment, both
-          ways.
+          A {formatMoney(EXAMPLE_AMOUNT)} credit card payment, both ways.
         </Text>
       </Column>
       <Column role="radiogroup" aria-label="Who covers the card fee">

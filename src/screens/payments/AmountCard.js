@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/Chip';
 import { FieldError } from '../../components/FieldError';
@@ -16,6 +16,9 @@ import { getAmountLabel } from '../../domain/payments';
 import { spacing, typography } from '../../theme';
 import { formatFigure } from './formatFigure';
 
+// The captions fit beside the amount on a wide enough screen, for up to five digits.
+const MIN_SIDE_BY_SIDE_WIDTH = 375;
+const MAX_SIDE_BY_SIDE_TOTAL = 100000;
 const DEPOSIT_OPTIONS = [
   ...DEPOSIT_PRESETS.map(value => ({ value, label: formatPercentage(value) })),
   { value: 'other', label: 'Other' },
@@ -29,24 +32,33 @@ function describeShare({ depositPct }, total, isBalance) {
 }
 
 function AmountSummary({ quote, estimate, isBalance }) {
+  const { width, fontScale } = useWindowDimensions();
+  const amount = formatFigure(quote.baseAmount);
+  const captions = [
+    describeShare(
+      quote,
+      estimate.total,
+      isBalance || quote.baseAmount === null,
+    ),
+    formatEstimateName(estimate),
+  ];
+  const isSideBySide =
+    width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH &&
+    estimate.total < MAX_SIDE_BY_SIDE_TOTAL;
+  const Layout = isSideBySide ? Row : Column;
   return (
-    <Row gap={0} justify="space-between" isWrapping style={styles.summary}>
+    <Layout gap={0} style={styles.summary}>
       <Text variant="amount" isTabular>
-        {formatFigure(quote.baseAmount)}
+        {amount}
       </Text>
-      <Column gap={0} style={styles.captions}>
-        <Text variant="caption" align="right">
-          {describeShare(
-            quote,
-            estimate.total,
-            isBalance || quote.baseAmount === null,
-          )}
-        </Text>
-        <Text variant="caption" align="right">
-          {formatEstimateName(estimate)}
-        </Text>
-      </Column>
-    </Row>
+      <Text
+        variant="caption"
+        align={isSideBySide ? 'right' : 'left'}
+        style={isSideBySide && styles.captions}
+      >
+        {captions.join(isSideBySide ? '\n' : ' · ')}
+      </Text>
+    </Layout>
   );
 }
 
@@ -138,8 +150,8 @@ export function AmountCard({
 
 const styles = StyleSheet.create({
   card: { padding: spacing.gap, gap: spacing.sm },
-  summary: { paddingHorizontal: spacing.xs, columnGap: spacing.sm },
-  captions: { marginLeft: 'auto' },
+  summary: { paddingHorizontal: spacing.xs },
+  captions: { flex: 1 },
   amountInput: {
     fontFamily: typography.metric.fontFamily,
     fontSize: typography.metric.fontSize,

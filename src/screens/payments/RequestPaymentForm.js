@@ -23,9 +23,7 @@ function getDisabledReason({ business, quote, needsOwner }) {
     return 'Payouts need to be set up first';
   }
   if (quote.amountError) {
-    return quote.baseAmount === null
-      ? 'Enter the amount to request'
-      : 'Change the amount first';
+    return 'Check the amount to request';
   }
   if (quote.methods.length === 0) {
     return 'Choose at least one way to pay';

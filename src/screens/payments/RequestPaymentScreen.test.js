@@ -36,7 +36,7 @@ describe('the preview', () => {
 
   test('follows the typed amount before the server answers', async () => {
     const { server } = await renderForm(CLIENT_PAYS);
-    await screen.findByText('E-mails the link to dana@example.com');
+    await screen.findByText('By e-mail to dana@example.com');
     const release = server.holdNext('previewPaymentRequest');
 
     await typeFixedAmount('$100');
@@ -60,7 +60,7 @@ describe('the preview', () => {
 
   test('can be retried after a failure', async () => {
     const { server } = await renderForm();
-    await screen.findByText(/E-mails the link/);
+    await screen.findByText(/By e-mail/);
     server.refuseNext('previewPaymentRequest', 503, 'service_unavailable');
     await pressControl('radio', 'Deposit');
 
@@ -107,7 +107,7 @@ describe('Send request is unavailable', () => {
 
   test('offline', async () => {
     const phone = await renderForm();
-    await screen.findByText(/E-mails the link/);
+    await screen.findByText(/By e-mail/);
 
     await phone.setOnline(false);
 
@@ -200,7 +200,7 @@ describe('sending', () => {
 
   test('retries a lost response under the same id', async () => {
     const { server } = await renderForm();
-    await screen.findByText(/E-mails the link/);
+    await screen.findByText(/By e-mail/);
     server.sockets.clear();
     server.dropNextResponse('createPaymentRequest');
     await pressSend();
@@ -216,7 +216,7 @@ describe('sending', () => {
 
   test('shows the new figures when the policy changed after the preview', async () => {
     const { server } = await renderForm(CLIENT_PAYS);
-    await screen.findByText(/E-mails the link/);
+    await screen.findByText(/By e-mail/);
     server.sockets.clear();
     server.records.update('business', BUSINESS_ID, { feePayer: 'contractor' });
 

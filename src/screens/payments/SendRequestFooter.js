@@ -12,7 +12,7 @@ function describeSendError(error) {
 }
 
 function describeRecipient({ email, phone }) {
-  return email ? `E-mails the link to ${email}` : `Opens a text to ${phone}`;
+  return email ? `By e-mail to ${email}` : `Opens a text to ${phone}`;
 }
 
 /**
