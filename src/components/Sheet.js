@@ -2,6 +2,8 @@ import { useEffect, useReducer, useRef, useState } from 'react';
 import { Keyboard, Modal, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radii, spacing, useColors } from '../theme';
 import {
   CLOSE_ANIMATION_MS,
@@ -69,9 +71,14 @@ function SheetPanel({ isOpen, onDismiss, title, message, footer, children }) {
   const styles = useStyles();
   const colors = useColors();
   const sheetRef = useRef(null);
+  // Unlike React Native's keyboard events, the controller's also cover a Modal on Android.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) =>
+    isVisible ? height : 0,
+  );
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, keyboardHeight);
   // ActionSheet repositions itself only when its own height changes, so a resized window
   // (split screen, a foldable) changes that height by one point.
-  const [spacerHeight, toggleSpacer] = useReducer(height => 1 - height, 0);
+  const [extraHeight, toggleExtraHeight] = useReducer(height => 1 - height, 0);
 
   useEffect(() => {
     if (isOpen) {
@@ -81,15 +88,18 @@ function SheetPanel({ isOpen, onDismiss, title, message, footer, children }) {
     }
   }, [isOpen]);
 
-  // Returning false leaves the decision to the caller's `isVisible`.
+  // Returning false leaves the decision to the caller's `isVisible`. ActionSheet's Back
+  // listener can outlive it, so a request after unmounting is ignored.
   function requestClose() {
-    onDismiss();
+    if (sheetRef.current) {
+      onDismiss();
+    }
     return false;
   }
 
   return (
     <GestureHandlerRootView
-      onLayout={() => toggleSpacer()}
+      onLayout={() => toggleExtraHeight()}
       style={[styles.root, !isOpen && styles.closing]}
     >
       <ActionSheet
@@ -97,6 +107,8 @@ function SheetPanel({ isOpen, onDismiss, title, message, footer, children }) {
         isModal={false}
         gestureEnabled
         disableElevation
+        keyboardHandlerEnabled={false}
+        useBottomSafeAreaPadding={false}
         closeAnimationConfig={CLOSE_ANIMATION}
         overlayColor={colors.scrim}
         defaultOverlayOpacity={0.55}
@@ -117,7 +129,7 @@ function SheetPanel({ isOpen, onDismiss, title, message, footer, children }) {
           </View>
         </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
-        <View style={{ height: spacerHeight }} />
+        <View style={{ height: bottomInset + extraHeight }} />
       </ActionSheet>
     </GestureHandlerRootView>
   );

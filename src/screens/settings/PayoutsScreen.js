@@ -26,7 +26,7 @@ const STATUS_SUMMARIES = {
     icon: 'bank-outline',
     title: 'Get paid by card or bank',
     message:
-      'Tell the payment processor where your money goes. Have your bank details at hand.',
+      'Tell the payment processor where your money goes. You’ll need your bank details.',
   },
   incomplete: {
     icon: 'bank-outline',
