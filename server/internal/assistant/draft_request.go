@@ -18,8 +18,8 @@ import (
 
 const (
 	maxPromptImages = 8
-	// maxImageSidePixels is the size to which the app resizes photos, so those need no second resize.
-	maxImageSidePixels = 2048
+	// maxImageSidePixels is the largest size that the app uploads, so its images need no second resize.
+	maxImageSidePixels = 2560
 )
 
 // jobSource is the state of a draft when its generation starts drafting.

@@ -80,3 +80,16 @@ func TestPagesEndAtSequenceBoundaries(t *testing.T) {
 	assert.Equal(t, []bool{true, false}, []bool{first.HasMore, second.HasMore})
 	assert.Equal(t, second.Cursor, first.LatestCursor)
 }
+
+func TestAPullOmitsThePaymentRequestsOfADeletedEstimate(t *testing.T) {
+	_, owner := startWithOwner(t)
+	accepted := owner.EnablePayouts().CreateAcceptedEstimate("1000")
+	owner.RequestPayment(accepted.ID)
+	require.Len(t, owner.Pull(0).PaymentRequests, 1)
+	deletion := testkit.NewDeletion(model.EntityEstimate, accepted.ID)
+	deletion.BaseFields = &JSON{"status": accepted.Status, "version": accepted.Version}
+
+	owner.Apply(deletion)
+
+	assert.Empty(t, owner.Pull(0).PaymentRequests)
+}
