@@ -97,6 +97,20 @@ test('60 items, one of 6,000 characters, are laid out across pages', async ({
   expect(readWordBounds(path).flatMap(findOverlaps)).toEqual([]);
 });
 
+test('a description with more blank lines than a page holds loses nothing', async ({
+  page,
+  phone,
+  business,
+}) => {
+  const lineItems = [{ description: `First${'\n'.repeat(120)}Last` }];
+
+  const pages = readPages(
+    await saveDraftPdf({ page, phone, business }, { lineItems }),
+  );
+
+  expect(pages.join(' ')).toMatch(/First.*Last.*Total \$1,000\.00/);
+});
+
 test('names and markup in any script stay text', async ({
   page,
   phone,

@@ -42,7 +42,7 @@ function splitBlock(block) {
   if (!text || block.offsetHeight < MIN_SPLIT_HEIGHT) {
     return null;
   }
-  const words = text.textContent.match(/\\S{1,40}\\s*/gu);
+  const words = text.textContent.match(/\\S{1,40} ?|\\s/gu);
   let fittingCount = 0;
   let overflowingCount = words.length;
   while (overflowingCount - fittingCount > 1) {

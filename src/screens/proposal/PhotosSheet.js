@@ -23,9 +23,7 @@ function PhotoRow({ photo, title }) {
   return (
     <CheckboxRow
       title={title}
-      subtitle={
-        photo.showOnProposal ? 'On the proposal' : 'Only your team sees it'
-      }
+      subtitle={photo.showOnProposal ? 'On the proposal' : 'Not shown'}
       leading={
         <Image
           aria-hidden
