@@ -107,12 +107,11 @@ func newInvitationMessage(business *model.Business, inviterEmail, email string) 
 		ReplyTo: inviterEmail,
 		Subject: fmt.Sprintf("Join %s on Chalkline", business.Name),
 		Brand:   mail.NewBrand(business),
-		Heading: "You’re invited to join the team",
+		Heading: "Join the team",
 		Paragraphs: []string{
 			fmt.Sprintf("%s invited you to write estimates, send proposals and request payments for %s.", inviterEmail, business.Name),
-			"Open the Chalkline app on your phone, sign in with this address and choose to join.",
+			fmt.Sprintf("Open the Chalkline app on your phone, sign in as %s and choose to join.", email),
 		},
-		Rows:     []mail.Row{{Label: "Sign in as", Value: email}},
 		Footnote: "Not expecting this? Ignore it. Nobody joins without agreeing.",
 	}
 }

@@ -20,7 +20,14 @@ const (
 	MaxReasonLength = 2000
 )
 
-// ProposalView is a proposal with the current state of its estimate and business.
+// The columns that GetProposal loads. Everything else that a client sees is in the proposal.
+var (
+	viewEstimateColumns = []string{"id", "version", "status", "valid_until", "decided_at", "accepted_by_name", "decline_reason"}
+	viewBusinessColumns = []string{"id", "time_zone", "payout_ready", "payout_account_id"}
+)
+
+// ProposalView is a proposal with the current state of its estimate and business. Those two
+// hold only viewEstimateColumns and viewBusinessColumns.
 type ProposalView struct {
 	Proposal model.Proposal `gorm:"embedded"`
 	Estimate model.Estimate
@@ -39,7 +46,9 @@ func (s *Service) GetProposal(ctx context.Context, token string) (*ProposalView,
 	var view ProposalView
 	err := gorm.ErrRecordNotFound
 	if utf8.ValidString(token) && !strings.ContainsRune(token, 0) {
-		err = s.DB.Query(ctx).Joins("Estimate").Joins("Business").Where("proposals.public_token = ?", token).Take(&view).Error
+		query := s.DB.Query(ctx)
+		err = query.Joins("Estimate", query.Select(viewEstimateColumns)).Joins("Business", query.Select(viewBusinessColumns)).
+			Where("proposals.public_token = ?", token).Take(&view).Error
 	}
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil, apperror.New(apperror.NotFound, "no proposal has this token")

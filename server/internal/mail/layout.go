@@ -20,11 +20,15 @@ import (
 const (
 	logoMaxWidth  = 240
 	logoMaxHeight = 96
+	appMarkSize   = 44
 	logoFileName  = "logo.png"
 )
 
 //go:embed layout.html layout.txt
 var layoutFiles embed.FS
+
+//go:embed mark.png
+var appMark []byte
 
 var (
 	htmlLayout = htmltemplate.Must(htmltemplate.ParseFS(layoutFiles, "layout.html"))
@@ -54,8 +58,12 @@ func renderBody(composed *gomail.Msg, message Message, logo *inlineLogo) error {
 	return composed.EmbedReader(logoFileName, bytes.NewReader(logo.content))
 }
 
-// loadLogo returns nil without a logoPath, or when the logo has been replaced meanwhile.
-func loadLogo(ctx context.Context, store media.Store, logoPath *string) (*inlineLogo, error) {
+// loadLogo returns nil for a brand without a logo, or whose logo has been replaced meanwhile.
+func loadLogo(ctx context.Context, store media.Store, brand Brand) (*inlineLogo, error) {
+	if brand == AppBrand {
+		return &inlineLogo{content: appMark, Width: appMarkSize, Height: appMarkSize}, nil
+	}
+	logoPath := brand.LogoPath
 	if logoPath == nil {
 		return nil, nil
 	}

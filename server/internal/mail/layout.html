@@ -8,7 +8,8 @@
   <title>{{.Subject}}</title>
 </head>
 <body style="margin:0;padding:24px 12px;background:#F1F2F7;color:#111827;font:16px/24px Inter,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif;word-break:break-word">
-  {{with .Paragraphs}}<div style="display:none;max-height:0;overflow:hidden">{{index . 0}}</div>{{end}}
+  {{with .Paragraphs}}<div style="display:none;max-height:0;overflow:hidden">{{range .}}{{.}} {{end}}</div>{{end}}
+  <div role="main">
   <table role="presentation" align="center" width="100%" cellpadding="0" cellspacing="0" style="max-width:560px;background:#FFFFFF;border:1px solid #E0E3EB;border-radius:18px">
     <tr>
       <td style="padding:20px 24px;border-bottom:1px solid #E0E3EB">
@@ -16,9 +17,9 @@
           <tr>
             <td style="padding-right:12px">
               {{if .Logo}}
-              <img src="cid:logo.png" alt="" width="{{.Logo.Width}}" height="{{.Logo.Height}}" style="display:block;border-radius:8px">
+              <img src="cid:logo.png" alt="" width="{{.Logo.Width}}" height="{{.Logo.Height}}" style="display:block;border-radius:10px">
               {{else}}
-              <div style="width:44px;height:44px;border-radius:12px;background:{{if .Brand.Details}}#5B3A22{{else}}#1646B8{{end}};color:#FFFFFF;font-weight:700;line-height:44px;text-align:center">{{.Brand.GetInitials}}</div>
+              <div style="width:44px;height:44px;border-radius:12px;background:#111827;color:#FFFFFF;font-weight:700;line-height:44px;text-align:center">{{.Brand.GetInitials}}</div>
               {{end}}
             </td>
             <td>
@@ -58,5 +59,6 @@
       </td>
     </tr>
   </table>
+  </div>
 </body>
 </html>

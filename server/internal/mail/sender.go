@@ -51,7 +51,7 @@ func NewSender(settings config.SMTP, store media.Store) (*Sender, error) {
 
 // Send delivers message. A 5xx reply to the message yields a permanent error.
 func (s *Sender) Send(ctx context.Context, message Message) error {
-	logo, err := loadLogo(ctx, s.store, message.Brand.LogoPath)
+	logo, err := loadLogo(ctx, s.store, message.Brand)
 	if err != nil {
 		return err
 	}
