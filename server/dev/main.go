@@ -14,6 +14,7 @@ import (
 	"syscall"
 
 	"github.com/labstack/echo/v4"
+	"github.com/redis/go-redis/v9/logging"
 
 	"chalkline/server/dev/demo"
 	"chalkline/server/dev/fakeprocessor"
@@ -25,6 +26,7 @@ import (
 )
 
 func main() {
+	logging.Disable() // go-redis would repeat the errors that it also returns.
 	if err := run(); err != nil {
 		fmt.Fprintln(os.Stderr, err)
 		os.Exit(1)

@@ -13,12 +13,15 @@ import (
 	"time"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/redis/go-redis/v9/logging"
 
 	"chalkline/server/internal/app"
 	"chalkline/server/internal/config"
 )
 
 func main() {
+	// go-redis would print plain-text copies of the errors that it also returns.
+	logging.Disable()
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
 	if err := run(logger); err != nil {
 		logger.Error("server failed", "error", err)

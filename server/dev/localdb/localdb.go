@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"net"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
@@ -29,6 +30,9 @@ func Connect(ctx context.Context, databaseURL string) (*pgx.Conn, error) {
 			return nil, fmt.Errorf("create database %s: %w", settings.Database, err)
 		}
 		connection, err = pgx.ConnectConfig(ctx, settings)
+	}
+	if dialError, ok := errors.AsType[*net.OpError](err); ok {
+		err = dialError // pgx's own message repeats this on several lines.
 	}
 	if err != nil {
 		return nil, fmt.Errorf("connect to PostgreSQL at %s:%d: %w", settings.Host, settings.Port, err)
