@@ -4,6 +4,7 @@ import { expect, test } from './support/fixtures';
 import {
   getButton,
   getField,
+  getHeading,
   openSection,
   pressInSheet,
 } from './support/navigation';
@@ -77,6 +78,7 @@ test('offline edits to an estimate deleted meanwhile become a new draft', async 
   ]);
 
   await phone.setOnline(true);
+  await expect(getHeading(page, 'This estimate was deleted')).toBeVisible();
   await getButton(page, /1 change didn’t sync/).click();
   await pressInSheet(page, 'Save as a new draft');
 
