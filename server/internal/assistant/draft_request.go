@@ -124,7 +124,7 @@ func (s *Service) readImages(ctx context.Context, captures []model.Capture) ([]I
 	images := make([]Image, len(captures))
 	group, ctx := errgroup.WithContext(ctx)
 	for index, capture := range captures {
-		images[index].Caption = fmt.Sprintf("A %s, labelled %q", capture.Kind, getText(capture.Label))
+		images[index].Caption = fmt.Sprintf("A %s, labeled %q", capture.Kind, getText(capture.Label))
 		group.Go(func() (err error) {
 			images[index].JPEG, err = media.ReadJPEG(ctx, s.Store, *capture.MediaPath, maxImageSidePixels)
 			return err

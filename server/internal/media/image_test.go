@@ -21,11 +21,11 @@ import (
 
 const locationText = "45.5152N 122.6784W"
 
-// encodeJPEG returns a black image whose left half is white.
-func encodeJPEG(t *testing.T, width, height int) []byte {
+// encodeJPEG returns a black image of 400 × 300 whose left half is white.
+func encodeJPEG(t *testing.T) []byte {
 	t.Helper()
-	picture := image.NewGray(image.Rect(0, 0, width, height))
-	draw.Draw(picture, image.Rect(0, 0, width/2, height), image.White, image.Point{}, draw.Src)
+	picture := image.NewGray(image.Rect(0, 0, 400, 300))
+	draw.Draw(picture, image.Rect(0, 0, 200, 300), image.White, image.Point{}, draw.Src)
 	var encoded bytes.Buffer
 	require.NoError(t, jpeg.Encode(&encoded, picture, nil))
 	return encoded.Bytes()
@@ -62,7 +62,7 @@ func getBrightness(pixel color.Color) uint8 {
 func TestSaveImageTurnsARotatedJPEGUpright(t *testing.T) {
 	store := newDirectoryStore(t)
 
-	key := saveImage(t, store, addExif(encodeJPEG(t, 400, 300)))
+	key := saveImage(t, store, addExif(encodeJPEG(t)))
 
 	stored, err := jpeg.Decode(openObject(t, store, key))
 	require.NoError(t, err)
@@ -73,7 +73,7 @@ func TestSaveImageTurnsARotatedJPEGUpright(t *testing.T) {
 func TestSaveImageRemovesMetadata(t *testing.T) {
 	store := newDirectoryStore(t)
 
-	key := saveImage(t, store, addExif(encodeJPEG(t, 400, 300)))
+	key := saveImage(t, store, addExif(encodeJPEG(t)))
 
 	stored := string(readFile(t, store, key))
 	assert.NotContains(t, stored, "Exif")
@@ -93,7 +93,7 @@ func TestSaveImageKeepsATransparentPNG(t *testing.T) {
 }
 
 func TestSaveImageRejectsInvalidFiles(t *testing.T) {
-	photo := encodeJPEG(t, 400, 300)
+	photo := encodeJPEG(t)
 	// The frame header holds its marker, length and precision, then the height and the width.
 	oversized := slices.Clone(photo)
 	copy(oversized[bytes.Index(oversized, []byte{0xff, 0xc0})+5:], []byte{0x20, 0x00, 0x20, 0x00})
@@ -117,7 +117,7 @@ func TestSaveImageRejectsInvalidFiles(t *testing.T) {
 
 func TestReadJPEGResizesInProportion(t *testing.T) {
 	store := newDirectoryStore(t)
-	key := saveImage(t, store, encodeJPEG(t, 400, 300))
+	key := saveImage(t, store, encodeJPEG(t))
 
 	resized, err := media.ReadJPEG(t.Context(), store, key, 200)
 
