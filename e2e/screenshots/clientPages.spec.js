@@ -2,20 +2,8 @@ import { sendRequest } from '../support/account';
 import { payRequest } from '../support/estimateSteps';
 import { test as base, expect } from '../support/fixtures';
 import { getButton } from '../support/navigation';
+import { KITCHEN_JOB } from './kitchenJob';
 
-const KITCHEN_JOB = {
-  scopeText:
-    'Remove the tile in the kitchen and hall, level the subfloor and install vinyl plank with new trim.',
-  discountAmt: 79.79,
-  taxRatePct: 8,
-  lineItems: [
-    { description: 'Remove existing tile', qty: 168, unitPrice: 2.75 },
-    { description: 'Vinyl plank, 20 mil', qty: 184.8, unitPrice: 4.29 },
-    { description: 'Level subfloor', qty: 3, unit: 'hr', unitPrice: 85 },
-    { description: 'Install plank', qty: 168, unitPrice: 3.25 },
-    { description: 'Quarter round', qty: 64, unit: 'lf', unitPrice: 3.5 },
-  ],
-};
 const LOGO_STYLE =
   'conic-gradient(#5B3A22 25%, #C99A66 0 50%, #5B3A22 0 75%, #C99A66 0)';
 const PHOTO_STYLES = ['#A9784A', '#8B929B', '#C2A57B'].map(

@@ -15,6 +15,18 @@ import (
 	"chalkline/server/internal/payment"
 )
 
+// requestWithRacingCheckout returns a request whose client opens a second checkout as soon as
+// the first has been expired.
+func (f *fixture) requestWithRacingCheckout() *model.PaymentRequest {
+	request := f.requestPayment()
+	f.OpenCheckout(request, model.MethodCard)
+	f.hooks.afterExpireCheckout.set(func(*payment.Payment) error {
+		f.OpenCheckout(request, model.MethodBankDebit)
+		return nil
+	})
+	return request
+}
+
 func TestCancelFreesAmount(t *testing.T) {
 	f := newFixture(t, "1000")
 
@@ -65,12 +77,7 @@ func TestCancelRacingPaymentDoesNotHideIt(t *testing.T) {
 
 func TestCancelAlsoExpiresCheckoutOpenedMeanwhile(t *testing.T) {
 	f := newFixture(t, "1000")
-	request := f.requestPayment()
-	f.OpenCheckout(request, model.MethodCard)
-	f.hooks.afterExpireCheckout.set(func(*payment.Payment) error {
-		f.OpenCheckout(request, model.MethodBankDebit)
-		return nil
-	})
+	request := f.requestWithRacingCheckout()
 
 	canceled := testkit.Decode[model.PaymentRequest](f.owner.CancelPayment(request))
 
@@ -151,12 +158,7 @@ func TestRevisionRacingPaymentIsRefused(t *testing.T) {
 
 func TestRevisionIsRefusedIfCheckoutOpensMeanwhile(t *testing.T) {
 	f := newFixture(t, "1000")
-	request := f.requestPayment()
-	f.OpenCheckout(request, model.MethodCard)
-	f.hooks.afterExpireCheckout.set(func(*payment.Payment) error {
-		f.OpenCheckout(request, model.MethodBankDebit)
-		return nil
-	})
+	f.requestWithRacingCheckout()
 
 	f.reviseEstimate().RequireError(apperror.PaymentInProgress)
 }
