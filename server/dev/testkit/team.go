@@ -3,12 +3,20 @@ package testkit
 import (
 	"net/http"
 	"strings"
+	"testing"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"chalkline/server/internal/model"
 )
+
+// StartBusiness marks the test as parallel, and returns New's server with CreateOwner's owner.
+func StartBusiness(t *testing.T, overrides ...JSON) (*Kit, *User) {
+	t.Parallel()
+	kit := New(t)
+	return kit, kit.CreateOwner(overrides...)
+}
 
 // FindMemberID returns the id of the user's membership.
 func (u *User) FindMemberID() uuid.UUID {

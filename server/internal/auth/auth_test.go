@@ -25,7 +25,7 @@ func startServer(t *testing.T, overrides ...testkit.Option) *testkit.Kit {
 	return testkit.New(t, overrides...)
 }
 
-func requestCode(kit *testkit.Kit, email string) *testkit.Response {
+func requestCode(kit *testkit.Kit) *testkit.Response {
 	return kit.NewClient("").Post("/auth/code", testkit.JSON{"email": email})
 }
 
@@ -107,7 +107,7 @@ func TestFiveWrongCodesLockTheAddressForTenMinutes(t *testing.T) {
 
 	locked := verifyCode(kit, email, code)
 	locked.RequireError(apperror.TooManyAttempts)
-	requestCode(kit, email).RequireError(apperror.TooManyAttempts)
+	requestCode(kit).RequireError(apperror.TooManyAttempts)
 	assert.Equal(t, "60", locked.Header.Get("Retry-After"))
 
 	kit.Clock.Advance(time.Minute)
@@ -151,12 +151,12 @@ func TestRefusalDoesNotRevealWhetherAnAccountExists(t *testing.T) {
 func TestAddressGetsFiveCodesInFifteenMinutes(t *testing.T) {
 	kit := startServer(t)
 	for range 5 {
-		requestCode(kit, email).RequireStatus(http.StatusNoContent)
+		requestCode(kit).RequireStatus(http.StatusNoContent)
 	}
 
-	requestCode(kit, email).RequireError(apperror.CodeLimitExceeded)
+	requestCode(kit).RequireError(apperror.CodeLimitExceeded)
 	kit.Clock.Advance(15 * time.Minute)
-	requestCode(kit, email).RequireStatus(http.StatusNoContent)
+	requestCode(kit).RequireStatus(http.StatusNoContent)
 }
 
 func requestCodeThroughProxy(t *testing.T, kit *testkit.Kit, forwardedFor string) *testkit.Response {

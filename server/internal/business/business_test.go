@@ -16,12 +16,6 @@ import (
 	"chalkline/server/internal/model"
 )
 
-func startBusiness(t *testing.T) (*testkit.Kit, *testkit.User) {
-	t.Parallel()
-	kit := testkit.New(t)
-	return kit, kit.CreateOwner()
-}
-
 func buildProfile(field string, value any) testkit.JSON {
 	profile := testkit.JSON{"name": "Alder", "phone": "555", "timeZone": "America/New_York"}
 	profile[field] = value
@@ -29,7 +23,7 @@ func buildProfile(field string, value any) testkit.JSON {
 }
 
 func TestNewBusinessHasTheContractorPolicyAndTheConfiguredRates(t *testing.T) {
-	kit, _ := startBusiness(t)
+	kit, _ := testkit.StartBusiness(t)
 
 	created := testkit.Decode[model.Business](kit.CreateUser().Post("/business", buildProfile("name", "  Alder ")))
 
@@ -40,7 +34,7 @@ func TestNewBusinessHasTheContractorPolicyAndTheConfiguredRates(t *testing.T) {
 }
 
 func TestTokenGainsTheBusinessWithoutANewSignIn(t *testing.T) {
-	_, owner := startBusiness(t)
+	_, owner := testkit.StartBusiness(t)
 
 	account := testkit.Decode[api.Account](owner.Get("/me"))
 
@@ -49,7 +43,7 @@ func TestTokenGainsTheBusinessWithoutANewSignIn(t *testing.T) {
 }
 
 func TestCreateNamesTheInvalidField(t *testing.T) {
-	kit, _ := startBusiness(t)
+	kit, _ := testkit.StartBusiness(t)
 	user := kit.CreateUser()
 
 	for _, invalid := range []struct {
@@ -74,7 +68,7 @@ func TestCreateNamesTheInvalidField(t *testing.T) {
 }
 
 func TestUserCannotCreateASecondBusiness(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 
 	owner.Post("/business", buildProfile("name", "Second")).RequireError(apperror.AlreadyInBusiness)
 
@@ -82,7 +76,7 @@ func TestUserCannotCreateASecondBusiness(t *testing.T) {
 }
 
 func TestOwnerChangesTheFeePolicy(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 
 	owner.Put("/business/fee-policy", testkit.JSON{"feePayer": "client"}).RequireStatus(http.StatusOK)
 
@@ -92,7 +86,7 @@ func TestOwnerChangesTheFeePolicy(t *testing.T) {
 }
 
 func TestChangedRatesReachExistingBusinessesAtStart(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 
 	kit.Restart(func(options *app.Options) { options.Config.FeeRates.CardFeePct = decimal.Zero })
 
@@ -102,7 +96,7 @@ func TestChangedRatesReachExistingBusinessesAtStart(t *testing.T) {
 }
 
 func TestMemberReadsTheUploadedLogo(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	owner.UploadLogo(kit.CreatePNG(40, 20)).RequireStatus(http.StatusOK)
 
 	response := kit.CreateMember(owner).Get("/business/logo").RequireStatus(http.StatusOK)
@@ -111,7 +105,7 @@ func TestMemberReadsTheUploadedLogo(t *testing.T) {
 }
 
 func TestReplacedLogoIsDeleted(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	owner.UploadLogo(kit.CreatePNG(40, 20)).RequireStatus(http.StatusOK)
 
 	updated := testkit.Decode[model.Business](owner.UploadLogo(kit.CreatePNG(20, 20)))
@@ -120,7 +114,7 @@ func TestReplacedLogoIsDeleted(t *testing.T) {
 }
 
 func TestRemovedLogoStaysWhileAProposalShowsIt(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	logoPath := *testkit.Decode[model.Business](owner.UploadLogo(kit.CreatePNG(40, 20))).LogoPath
 	sent := owner.CreateSentEstimate("100")
 
@@ -132,7 +126,7 @@ func TestRemovedLogoStaysWhileAProposalShowsIt(t *testing.T) {
 }
 
 func TestLogoMustBeAnImage(t *testing.T) {
-	_, owner := startBusiness(t)
+	_, owner := testkit.StartBusiness(t)
 
 	owner.UploadLogo(testkit.SamplePDF).RequireError(apperror.UnsupportedFileType)
 }

@@ -22,7 +22,7 @@ func acceptInvitation(user *testkit.User, invitation model.Invitation) *testkit.
 }
 
 func TestInvitedUserIsMailedAndSeesTheInvitationWithoutJoining(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	user := kit.CreateUser()
 
 	invitation := createInvitation(owner, " "+strings.ToUpper(user.Email))
@@ -34,7 +34,7 @@ func TestInvitedUserIsMailedAndSeesTheInvitationWithoutJoining(t *testing.T) {
 }
 
 func TestAcceptingMakesAMemberAndUsesUpTheInvitation(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 
 	member := kit.CreateMember(owner)
 
@@ -43,19 +43,19 @@ func TestAcceptingMakesAMemberAndUsesUpTheInvitation(t *testing.T) {
 }
 
 func TestInvitingAnAddressAgainKeepsOneInvitation(t *testing.T) {
-	_, owner := startBusiness(t)
+	_, owner := testkit.StartBusiness(t)
 
 	assert.Equal(t, createInvitation(owner, "jo@alderfloor.example").ID, createInvitation(owner, "jo@alderfloor.example").ID)
 }
 
 func TestMemberCannotBeInvited(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 
 	owner.Post("/invitations", testkit.JSON{"email": kit.CreateMember(owner).Email}).RequireError(apperror.AlreadyMember)
 }
 
 func TestWithdrawnInvitationCannotBeAccepted(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	user := kit.CreateUser()
 	invitation := createInvitation(owner, user.Email)
 
@@ -65,7 +65,7 @@ func TestWithdrawnInvitationCannotBeAccepted(t *testing.T) {
 }
 
 func TestOwnerOfAnotherBusinessCannotJoin(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	otherOwner := kit.CreateOwner()
 
 	acceptInvitation(otherOwner, createInvitation(owner, otherOwner.Email)).RequireError(apperror.AlreadyInBusiness)
@@ -74,7 +74,7 @@ func TestOwnerOfAnotherBusinessCannotJoin(t *testing.T) {
 }
 
 func TestRemovedMemberCanJoinAgain(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	member := kit.CreateMember(owner)
 	owner.RemoveMember(member).RequireStatus(http.StatusNoContent)
 
@@ -84,7 +84,7 @@ func TestRemovedMemberCanJoinAgain(t *testing.T) {
 }
 
 func TestOwnerCannotBeRemoved(t *testing.T) {
-	_, owner := startBusiness(t)
+	_, owner := testkit.StartBusiness(t)
 
 	owner.RemoveMember(owner).RequireError(apperror.OwnerNotRemovable)
 }

@@ -30,7 +30,7 @@ func requireCode(t *testing.T, expected apperror.Code, err error) {
 }
 
 func TestFirstViewSetsAFollowUpInTwoDaysAndLaterViewsChangeNothing(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	sent := owner.CreateSentEstimate("100")
 
 	require.NoError(t, kit.App.Estimates.MarkViewed(t.Context(), sent.PublicToken))
@@ -44,7 +44,7 @@ func TestFirstViewSetsAFollowUpInTwoDaysAndLaterViewsChangeNothing(t *testing.T)
 }
 
 func TestAcceptStoresTheNameAndTimeAndEndsTheFollowUp(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	sent := owner.CreateSentEstimate("100")
 	kit.Clock.Advance(time.Hour)
 
@@ -58,7 +58,7 @@ func TestAcceptStoresTheNameAndTimeAndEndsTheFollowUp(t *testing.T) {
 }
 
 func TestAcceptRefusesABlankOrOverlongName(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	sent := owner.CreateSentEstimate("100")
 
 	for _, name := range []string{" ", strings.Repeat("王", estimate.MaxNameLength+1), "Dana\x00"} {
@@ -67,7 +67,7 @@ func TestAcceptRefusesABlankOrOverlongName(t *testing.T) {
 }
 
 func TestDecisionIsMailedToTheOwnerAndTheSender(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	member := kit.CreateMember(owner)
 	sent := member.CreateSentEstimate("100")
 	kit.WaitForJobs()
@@ -79,7 +79,7 @@ func TestDecisionIsMailedToTheOwnerAndTheSender(t *testing.T) {
 }
 
 func TestDecisionIsNotMailedToARemovedSender(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	member := kit.CreateMember(owner)
 	sent := member.CreateSentEstimate("100")
 	owner.RemoveMember(member).RequireStatus(http.StatusNoContent)
@@ -91,7 +91,7 @@ func TestDecisionIsNotMailedToARemovedSender(t *testing.T) {
 }
 
 func TestSimultaneousDecisionsRecordOne(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	sent := owner.CreateSentEstimate("100")
 
 	var acceptError, declineError error
@@ -105,7 +105,7 @@ func TestSimultaneousDecisionsRecordOne(t *testing.T) {
 }
 
 func TestMalformedAndUnsentTokensAreNotFound(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 
 	for _, token := range []string{"", "unknown", "\x00", "\xff", owner.CreateDraft("100").PublicToken} {
 		_, err := kit.App.Estimates.GetProposal(t.Context(), token)

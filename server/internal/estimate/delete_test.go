@@ -15,7 +15,7 @@ import (
 )
 
 func TestDeleteRemovesTheRecordsAndFilesAndLeavesATombstone(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	draft := owner.CreateDraft("100")
 	photoPath := owner.BusinessID.String() + "/photo.png"
 	require.NoError(t, kit.App.Store.Put(t.Context(), photoPath, bytes.NewReader(kit.CreatePNG(4, 4))))
@@ -32,14 +32,14 @@ func TestDeleteRemovesTheRecordsAndFilesAndLeavesATombstone(t *testing.T) {
 }
 
 func TestDeleteRefusesAnEstimateThatWasAcceptedMeanwhile(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	accepted := owner.CreateAcceptedEstimate("100")
 
 	requireCode(t, apperror.EstimateChanged, kit.App.Estimates.Delete(t.Context(), owner.BusinessID, accepted.ID, model.EstimateSent, 1))
 }
 
 func TestNumberOfADeletedEstimateIsNotReused(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	first := owner.CreateDraft()
 	require.NoError(t, kit.App.Estimates.Delete(t.Context(), owner.BusinessID, first.ID, model.EstimateDraft, 1))
 
@@ -47,7 +47,7 @@ func TestNumberOfADeletedEstimateIsNotReused(t *testing.T) {
 }
 
 func TestDeleteDraftsRefusesAClientWithASentEstimate(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	sent := owner.CreateSentEstimate("100")
 
 	owner.Write(func(tx *database.Tx) error {

@@ -27,14 +27,14 @@ func setLocalTime(t *testing.T, kit *testkit.Kit, timeZone, localTime string) {
 }
 
 func TestDraftIsValidForThirtyDaysFromTheLocalDate(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	setLocalTime(t, kit, "America/Los_Angeles", "2027-03-01 23:30")
 
 	assert.Equal(t, model.Date("2027-03-31"), owner.CreateDraft().ValidUntil)
 }
 
 func TestAcceptWorksInTheLastMinuteOfTheLastValidDay(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	sent := sendValidUntil(t, kit, owner, "2027-03-10")
 	setLocalTime(t, kit, "America/Los_Angeles", "2027-03-10 23:59")
 	kit.RunSweeps()
@@ -43,7 +43,7 @@ func TestAcceptWorksInTheLastMinuteOfTheLastValidDay(t *testing.T) {
 }
 
 func TestAcceptIsRefusedAfterMidnightBeforeAnySweep(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	sent := sendValidUntil(t, kit, owner, "2027-03-10")
 	setLocalTime(t, kit, "America/Los_Angeles", "2027-03-11 00:01")
 
@@ -52,7 +52,7 @@ func TestAcceptIsRefusedAfterMidnightBeforeAnySweep(t *testing.T) {
 }
 
 func TestValidUntilIsTheSameDateInEveryTimeZone(t *testing.T) {
-	kit, _ := startBusiness(t)
+	kit, _ := testkit.StartBusiness(t)
 
 	for _, timeZone := range []string{"Pacific/Honolulu", "America/New_York"} {
 		sent := sendValidUntil(t, kit, kit.CreateOwner(testkit.JSON{"timeZone": timeZone}), "2027-03-31")
@@ -64,7 +64,7 @@ func TestValidUntilIsTheSameDateInEveryTimeZone(t *testing.T) {
 }
 
 func TestSweepExpiresEachEstimateAtItsBusinessMidnight(t *testing.T) {
-	kit, westernOwner := startBusiness(t)
+	kit, westernOwner := testkit.StartBusiness(t)
 	western := sendValidUntil(t, kit, westernOwner, "2027-03-10")
 	eastern := sendValidUntil(t, kit, kit.CreateOwner(testkit.JSON{"timeZone": "Pacific/Guam"}), "2027-03-10")
 	setLocalTime(t, kit, "Pacific/Guam", "2027-03-11 00:01")
@@ -78,7 +78,7 @@ func TestSweepExpiresEachEstimateAtItsBusinessMidnight(t *testing.T) {
 }
 
 func TestAcceptedEstimateNeverExpires(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	accepted := owner.CreateAcceptedEstimate("100")
 	kit.Clock.Advance(60 * day)
 
@@ -88,7 +88,7 @@ func TestAcceptedEstimateNeverExpires(t *testing.T) {
 }
 
 func TestResendRefusesAnExpiredProposal(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	sent := owner.CreateSentEstimate("100")
 	kit.Clock.Advance(31 * day)
 

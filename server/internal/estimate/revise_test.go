@@ -18,7 +18,7 @@ func postRevision(owner *testkit.User, id uuid.UUID, status model.EstimateStatus
 }
 
 func TestReviseStartsTheNextDraftWithoutTheDecision(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	accepted := owner.CreateAcceptedEstimate("100")
 
 	postRevision(owner, accepted.ID, model.EstimateAccepted, 1).RequireStatus(http.StatusOK)
@@ -32,7 +32,7 @@ func TestReviseStartsTheNextDraftWithoutTheDecision(t *testing.T) {
 }
 
 func TestReplacedLinkCannotDecideTheNextVersion(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	first := owner.CreateSentEstimate("100")
 	postRevision(owner, first.ID, model.EstimateSent, 1).RequireStatus(http.StatusOK)
 	owner.SendEstimate(first.ID, model.DeliveryEmail).RequireStatus(http.StatusOK)
@@ -44,7 +44,7 @@ func TestReplacedLinkCannotDecideTheNextVersion(t *testing.T) {
 }
 
 func TestReviseRefusesAStatusOrVersionThatTheUserDidNotSee(t *testing.T) {
-	_, owner := startBusiness(t)
+	_, owner := testkit.StartBusiness(t)
 	accepted := owner.CreateAcceptedEstimate("100")
 
 	postRevision(owner, accepted.ID, model.EstimateSent, 1).RequireError(apperror.EstimateChanged)
@@ -53,7 +53,7 @@ func TestReviseRefusesAStatusOrVersionThatTheUserDidNotSee(t *testing.T) {
 }
 
 func TestRevisingAnExpiredEstimateRenewsItsDate(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	sent := owner.CreateSentEstimate("100")
 	kit.Clock.Advance(31 * day)
 

@@ -18,12 +18,6 @@ import (
 
 const day = 24 * time.Hour
 
-func startBusiness(t *testing.T, overrides ...testkit.JSON) (*testkit.Kit, *testkit.User) {
-	t.Parallel()
-	kit := testkit.New(t)
-	return kit, kit.CreateOwner(overrides...)
-}
-
 func updateColumn[Record any](t *testing.T, kit *testkit.Kit, id uuid.UUID, column string, value any) {
 	t.Helper()
 	require.NoError(t, kit.Query().Model(new(Record)).Where("id = ?", id).Update(column, value).Error)
@@ -36,7 +30,7 @@ func addCapture(owner *testkit.User, estimateID uuid.UUID, capture model.Capture
 }
 
 func TestSendMarksTheDraftSentWithAFollowUpInThreeDays(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	draft := owner.CreateDraft("1000")
 
 	sent := testkit.Decode[model.Estimate](owner.SendEstimate(draft.ID, model.DeliveryEmail))
@@ -48,7 +42,7 @@ func TestSendMarksTheDraftSentWithAFollowUpInThreeDays(t *testing.T) {
 }
 
 func TestSendMailsTheLinkInTheBusinessNameWithReplyToTheSender(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	member := kit.CreateMember(owner)
 
 	sent := member.CreateSentEstimate("2376")
@@ -62,7 +56,7 @@ func TestSendMailsTheLinkInTheBusinessNameWithReplyToTheSender(t *testing.T) {
 }
 
 func TestSendBySMSSendsNoMail(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 
 	owner.SendEstimate(owner.CreateDraft("100").ID, model.DeliverySMS).RequireStatus(http.StatusOK)
 
@@ -70,7 +64,7 @@ func TestSendBySMSSendsNoMail(t *testing.T) {
 }
 
 func TestProposalIgnoresLaterEdits(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	sent := owner.CreateSentEstimate("100")
 
 	updateColumn[model.Business](t, kit, owner.BusinessID, "name", "Renamed")
@@ -83,7 +77,7 @@ func TestProposalIgnoresLaterEdits(t *testing.T) {
 }
 
 func TestProposalHoldsOnlyThePhotosMarkedToBeShown(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	draft := owner.CreateDraft("100")
 	shownID := addCapture(owner, draft.ID, model.Capture{Kind: model.CapturePhoto, MediaPath: new("shown.jpg"), ShowOnProposal: true})
 	addCapture(owner, draft.ID, model.Capture{Kind: model.CapturePhoto, MediaPath: new("hidden.jpg")})
@@ -97,7 +91,7 @@ func TestProposalHoldsOnlyThePhotosMarkedToBeShown(t *testing.T) {
 }
 
 func TestSendDisclosesTheFeeUnderTheClientPolicy(t *testing.T) {
-	kit, owner := startBusiness(t, testkit.JSON{"feePayer": "client"})
+	kit, owner := testkit.StartBusiness(t, testkit.JSON{"feePayer": "client"})
 
 	sent := owner.CreateSentEstimate("100")
 
@@ -106,7 +100,7 @@ func TestSendDisclosesTheFeeUnderTheClientPolicy(t *testing.T) {
 }
 
 func TestSendRefusesAnIncompleteDraftAndKeepsNoPDF(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	breakDraftByCode := map[apperror.Code]func(draft *model.Estimate){
 		apperror.NoLineItems: func(draft *model.Estimate) {
 			require.NoError(t, kit.Query().Where("estimate_id = ?", draft.ID).Delete(&model.LineItem{}).Error)
@@ -134,7 +128,7 @@ func TestSendRefusesAnIncompleteDraftAndKeepsNoPDF(t *testing.T) {
 }
 
 func TestSendRefusesAPDFRenderedBeforeAChange(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	changes := []func(draft *model.Estimate) model.Synced{
 		func(draft *model.Estimate) model.Synced { return draft },
 		func(draft *model.Estimate) model.Synced { return testkit.Reload[model.Client](kit, draft.ClientID) },
@@ -151,7 +145,7 @@ func TestSendRefusesAPDFRenderedBeforeAChange(t *testing.T) {
 }
 
 func TestSendIgnoresAChangeToAnotherEstimate(t *testing.T) {
-	_, owner := startBusiness(t)
+	_, owner := testkit.StartBusiness(t)
 	draft := owner.CreateDraft("100")
 	owner.CreateDraft("200")
 
@@ -159,7 +153,7 @@ func TestSendIgnoresAChangeToAnotherEstimate(t *testing.T) {
 }
 
 func TestResendMailsTheClientsCurrentAddress(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	sent := owner.CreateSentEstimate("100")
 	updateColumn[model.Client](t, kit, sent.ClientID, "email", "dana@corrected.example")
 	kit.Clock.Advance(4 * day)
@@ -171,7 +165,7 @@ func TestResendMailsTheClientsCurrentAddress(t *testing.T) {
 }
 
 func TestResendRefusesADraft(t *testing.T) {
-	_, owner := startBusiness(t)
+	_, owner := testkit.StartBusiness(t)
 
 	owner.Post("/estimates/"+owner.CreateDraft("100").ID.String()+"/resend", testkit.JSON{"deliveryChannel": "email"}).
 		RequireError(apperror.EstimateNotSent)

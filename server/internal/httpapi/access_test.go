@@ -57,7 +57,7 @@ func expectForOwner(call routeCall, otherOwner expectation) accessCase {
 	return accessCase{call, apperror.Unauthorized, apperror.MembershipRevoked, otherOwner, apperror.OwnerOnly}
 }
 
-func newAccessFixture(t *testing.T, kit *testkit.Kit) *accessFixture {
+func newAccessFixture(kit *testkit.Kit) *accessFixture {
 	owner := kit.CreateOwner().EnablePayouts()
 	f := &accessFixture{kit: kit, owner: owner, member: kit.CreateMember(owner), generationID: uuid.New()}
 	f.draft, f.sent, f.accepted = owner.CreateDraft("100"), owner.CreateSentEstimate("100"), owner.CreateAcceptedEstimate("100")
@@ -81,7 +81,7 @@ func useFixedAssistant(options *app.Options) {
 }
 
 func TestEveryRouteIsInTheAccessTable(t *testing.T) {
-	kit, _ := startBusiness(t)
+	kit, _ := testkit.StartBusiness(t)
 
 	var routes []string
 	for _, route := range kit.App.Router.Routes() {
@@ -100,7 +100,7 @@ func TestAccessToEachRoute(t *testing.T) {
 		t.Run(route, func(t *testing.T) {
 			t.Parallel()
 			kit := testkit.New(t, useFixedAssistant)
-			f := newAccessFixture(t, kit)
+			f := newAccessFixture(kit)
 			removedMember := kit.CreateMember(f.owner)
 			f.owner.RemoveMember(removedMember).RequireStatus(http.StatusNoContent)
 			getCursor := func() int64 { return testkit.Reload[model.Business](kit, f.owner.BusinessID).SyncCounter }
@@ -130,7 +130,7 @@ func TestAccessToEachRoute(t *testing.T) {
 }
 
 func TestSessionTokenGrantsNothingOnSessionlessRoutes(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	draft, removedMember := owner.CreateDraft("100"), kit.CreateMember(owner)
 	owner.RemoveMember(removedMember).RequireStatus(http.StatusNoContent)
 	callers := []*testkit.User{owner, kit.CreateMember(owner), removedMember, kit.CreateOwner()}
@@ -146,7 +146,7 @@ func TestSessionTokenGrantsNothingOnSessionlessRoutes(t *testing.T) {
 }
 
 func TestUserWithoutABusinessIsAskedToSetOneUp(t *testing.T) {
-	kit, _ := startBusiness(t)
+	kit, _ := testkit.StartBusiness(t)
 
 	kit.CreateUser().Get("/sync?since=0").RequireError(apperror.BusinessRequired)
 }

@@ -20,7 +20,7 @@ func (s *Server) SendEstimate(ctx context.Context, request api.SendEstimateReque
 	if err != nil {
 		return nil, wrapBodyError(err)
 	}
-	defer form.RemoveAll()
+	defer func() { _ = form.RemoveAll() }()
 
 	input, err := parseSendFields(form.Value)
 	if err != nil {

@@ -45,7 +45,7 @@ func readCloseCode(t *testing.T, socket *websocket.Conn) int {
 }
 
 func TestFirstMessageCarriesTheCurrentCursor(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	draft := owner.CreateDraft()
 
 	_, cursor := openSocket(t, kit, owner)
@@ -54,7 +54,7 @@ func TestFirstMessageCarriesTheCurrentCursor(t *testing.T) {
 }
 
 func TestWriteOnOneInstanceReachesASocketOnAnother(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	socket, _ := openSocket(t, kit.StartInstance(), owner)
 
 	for range 3 {
@@ -63,7 +63,7 @@ func TestWriteOnOneInstanceReachesASocketOnAnother(t *testing.T) {
 }
 
 func TestSocketGetsNoCursorOfAnotherBusiness(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	socket, _ := openSocket(t, kit, owner)
 	otherOwner := kit.CreateOwner()
 	otherOwner.CreateDraft()
@@ -73,7 +73,7 @@ func TestSocketGetsNoCursorOfAnotherBusiness(t *testing.T) {
 }
 
 func TestRemovalClosesTheMembersSocketOnAnotherInstance(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	member := kit.CreateMember(owner)
 	socket, _ := openSocket(t, kit.StartInstance(), member)
 
@@ -83,7 +83,7 @@ func TestRemovalClosesTheMembersSocketOnAnotherInstance(t *testing.T) {
 }
 
 func TestShutdownClosesSockets(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	socket, _ := openSocket(t, kit, owner)
 
 	kit.Stop()

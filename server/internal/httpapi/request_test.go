@@ -16,12 +16,6 @@ import (
 	"chalkline/server/internal/apperror"
 )
 
-func startBusiness(t *testing.T) (*testkit.Kit, *testkit.User) {
-	t.Parallel()
-	kit := testkit.New(t)
-	return kit, kit.CreateOwner()
-}
-
 func TestEveryErrorCodeOfTheContractHasAStatus(t *testing.T) {
 	for _, value := range api.GetSpec().Components.Schemas["ErrorCode"].Value.Enum {
 		if code := apperror.Code(value.(string)); code != apperror.InternalError {
@@ -31,7 +25,7 @@ func TestEveryErrorCodeOfTheContractHasAStatus(t *testing.T) {
 }
 
 func TestMalformedRequestsGetCodedErrors(t *testing.T) {
-	_, owner := startBusiness(t)
+	_, owner := testkit.StartBusiness(t)
 	sendPath := "/estimates/" + owner.CreateDraft("100").ID.String() + "/send"
 	putPolicy := func(contentType, body string) *testkit.Response {
 		return owner.Send(http.MethodPut, "/business/fee-policy", contentType, []byte(body))
@@ -53,7 +47,7 @@ func TestMalformedRequestsGetCodedErrors(t *testing.T) {
 }
 
 func TestJSONBodyIsLimitedToTwoMegabytes(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	request := httptest.NewRequestWithContext(t.Context(), http.MethodPost, "/sync", strings.NewReader(strings.Repeat(" ", 2<<20+1)))
 	request.ContentLength = -1
 	request.Header.Set("Content-Type", "application/json")
@@ -67,7 +61,7 @@ func TestJSONBodyIsLimitedToTwoMegabytes(t *testing.T) {
 }
 
 func TestPDFIsLimitedToTwentyFiveMegabytes(t *testing.T) {
-	_, owner := startBusiness(t)
+	_, owner := testkit.StartBusiness(t)
 	pdf := slices.Concat(testkit.SamplePDF, make([]byte, 25<<20))
 
 	owner.SendFile(http.MethodPost, "/estimates/"+owner.CreateDraft("100").ID.String()+"/send", "pdf", pdf,
@@ -75,7 +69,7 @@ func TestPDFIsLimitedToTwentyFiveMegabytes(t *testing.T) {
 }
 
 func TestInternalErrorHidesItsCause(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	require.NoError(t, kit.Query().Exec("DROP TABLE invitations").Error)
 
 	refusal := owner.Get("/invitations").RequireError(apperror.InternalError)
@@ -85,7 +79,7 @@ func TestInternalErrorHidesItsCause(t *testing.T) {
 }
 
 func TestHealthFailsWithoutPostgreSQL(t *testing.T) {
-	kit, _ := startBusiness(t)
+	kit, _ := testkit.StartBusiness(t)
 	kit.NewClient("").Get("/healthz").RequireStatus(http.StatusOK)
 
 	require.NoError(t, kit.App.DB.Close())
@@ -94,13 +88,13 @@ func TestHealthFailsWithoutPostgreSQL(t *testing.T) {
 }
 
 func TestMembershipLookupIsOneStatement(t *testing.T) {
-	_, owner := startBusiness(t)
+	_, owner := testkit.StartBusiness(t)
 
 	assert.Equal(t, 1, owner.Get("/me").GetStatementCount())
 }
 
 func TestLogHoldsNoTokenOrCode(t *testing.T) {
-	kit, owner := startBusiness(t)
+	kit, owner := testkit.StartBusiness(t)
 	sent := owner.CreateSentEstimate("100")
 	code := kit.RequestCode(owner.Email)
 	browser := kit.NewClient("")
