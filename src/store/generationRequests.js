@@ -59,6 +59,11 @@ function selectCurrentGeneration(state, estimateId) {
     : selectLatestGeneration(state, estimateId);
 }
 
+/** Whether the draft has a scope or line items, which a generation could replace. */
+export const selectHasDraftContent = (state, estimateId) =>
+  selectLineItems(state, estimateId).length > 0 ||
+  Boolean(selectEstimate(state, estimateId)?.scopeText);
+
 function selectDraftContent(state, estimateId) {
   const items = selectLineItems(state, estimateId).map(
     ({ description, qty, unit, unitPrice }) => [
@@ -190,14 +195,6 @@ export const requestGeneration =
       }),
     );
   };
-
-/** Requests a failed generation again, with its merge mode. */
-export const retryGeneration = estimateId => (dispatch, getState) => {
-  const { mergeMode } =
-    selectRequest(getState(), estimateId) ??
-    selectLatestGeneration(getState(), estimateId);
-  return dispatch(requestGeneration({ estimateId, mergeMode }));
-};
 
 /** Forgets the estimate's request, and cancels its job now or once the server is reachable. */
 export const abandonGeneration = estimateId => (dispatch, getState) => {

@@ -84,7 +84,7 @@ function LoadedCaptureScreen({ navigation, estimateId }) {
       contentStyle={styles.content}
       footer={
         isDraft && (
-          <GenerateActions estimate={estimate} hasCaptures={hasCaptures} />
+          <GenerateActions estimateId={estimateId} hasCaptures={hasCaptures} />
         )
       }
     >

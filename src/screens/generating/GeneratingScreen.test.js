@@ -18,6 +18,16 @@ async function generateDuringUpload() {
   return { phone, releaseUpload };
 }
 
+function addLineByHand({ dispatch, estimate }) {
+  const item = {
+    description: 'Typed by hand',
+    qty: 1,
+    unit: 'ea',
+    unitPrice: 5,
+  };
+  return dispatch(addLineItems({ estimateId: estimate.id, items: [item] }));
+}
+
 describe('Generate is disabled', () => {
   test.each([
     ['without captures', {}, /Add a note, photo or measurement first/],
@@ -83,15 +93,24 @@ test('resumes when the connection returns', async () => {
 
 test('never replaces a draft that was edited while the uploads ran', async () => {
   const { phone, releaseUpload } = await generateDuringUpload();
-  const items = [
-    { description: 'Typed by hand', qty: 1, unit: 'ea', unitPrice: 5 },
-  ];
-  await phone.dispatch(addLineItems({ estimateId: phone.estimate.id, items }));
+  await addLineByHand(phone);
 
   releaseUpload();
 
   expect(await screen.findByText(/was edited while/)).toBeOnTheScreen();
   expect(phone.server.getRequestBodies('generateEstimate')).toEqual([]);
+});
+
+test('Retry asks before it touches lines that were typed since', async () => {
+  const { phone, releaseUpload } = await generateDuringUpload();
+  await addLineByHand(phone);
+  releaseUpload();
+
+  await pressButton('Retry');
+  await pressButton(/^Add/);
+
+  await findButton(/^Porcelain tile/);
+  expect(await findButton(/^Typed by hand/)).toBeOnTheScreen();
 });
 
 test('Retry after a refusal uses a new id', async () => {

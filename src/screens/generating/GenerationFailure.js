@@ -1,22 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
 import { RowsCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { nameCapture, summarizeCaptures } from '../../domain/captures';
-import { retryGeneration } from '../../store/generationRequests';
-import { useOfflineReason } from '../../store/useOfflineReason';
 import { openCapture } from '../capture/cards/CaptureList';
 import { describeFailure } from './describeFailure';
+import { GenerateButton } from './GenerateButton';
 import { StatusHeading } from './StatusHeading';
 import { useStartBlank } from './useStartBlank';
 
 /** @param {{title: string, estimateId: string, captures: object[], errorCode: string}} props */
 export function GenerationFailure({ title, estimateId, captures, errorCode }) {
-  const dispatch = useDispatch();
   const navigation = useNavigation();
-  const offlineReason = useOfflineReason();
   const startBlankProps = useStartBlank(estimateId);
   const { message, blockingCapture } = describeFailure(errorCode, captures);
   const canRetry = errorCode !== 'assistant_disabled';
@@ -24,12 +20,7 @@ export function GenerationFailure({ title, estimateId, captures, errorCode }) {
   const footer = (
     <>
       {canRetry && (
-        <Button
-          title="Retry"
-          icon="refresh"
-          disabledReason={offlineReason}
-          onPress={() => dispatch(retryGeneration(estimateId))}
-        />
+        <GenerateButton estimateId={estimateId} title="Retry" icon="refresh" />
       )}
       <Button variant={canRetry ? 'text' : 'primary'} {...startBlankProps} />
     </>

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import { selectEstimate } from '../../store/estimates';
-import { abandonGeneration } from '../../store/generationRequests';
-import { selectLineItemIds } from '../../store/lineItems';
+import {
+  abandonGeneration,
+  selectHasDraftContent,
+} from '../../store/generationRequests';
 import { replaceEstimateScreens } from '../estimateDetail/estimateNavigation';
 
 /**
@@ -14,10 +15,8 @@ import { replaceEstimateScreens } from '../estimateDetail/estimateNavigation';
 export function useStartBlank(estimateId) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const hasContent = useSelector(
-    state =>
-      selectLineItemIds(state, estimateId).length > 0 ||
-      Boolean(selectEstimate(state, estimateId)?.scopeText),
+  const hasContent = useSelector(state =>
+    selectHasDraftContent(state, estimateId),
   );
 
   function openEditor() {
