@@ -5,9 +5,9 @@ import {
   getButton,
   getField,
   getHeading,
-  openSection,
   pressInSheet,
 } from './support/navigation';
+import { launchOfflineClientForm } from './support/syncSteps';
 
 const TRIM = { description: 'Trim', unit: 'each', qty: '2', unitPrice: '40' };
 
@@ -36,13 +36,7 @@ test('a value overwritten from offline can be restored', async ({
   phone,
   business,
 }) => {
-  const client = await business.createClient();
-  await phone.launchApp(business.owner);
-  await openSection(page, 'Clients');
-  await phone.setOnline(false);
-  await getButton(page, /Dana Whitfield/).click();
-  await getButton(page, 'Client actions').click();
-  await pressInSheet(page, 'Edit client');
+  const client = await launchOfflineClientForm({ page, phone, business });
   await getField(page, 'Client name').fill('Dana W.');
   await getButton(page, 'Save client').click();
   await expect(getButton(page, 'Save client')).toBeHidden();

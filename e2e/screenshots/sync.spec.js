@@ -4,9 +4,9 @@ import {
   getButton,
   getField,
   getHeading,
-  openSection,
   pressInSheet,
 } from '../support/navigation';
+import { launchOfflineClientForm } from '../support/syncSteps';
 
 const TRIM = {
   description: 'Quarter-round trim, painted to match',
@@ -76,13 +76,7 @@ test('failed changes', async ({ page, phone, business, captureScreen }) => {
 });
 
 test('overwritten values', async ({ page, phone, business, captureScreen }) => {
-  const client = await business.createClient();
-  await phone.launchApp(business.owner);
-  await openSection(page, 'Clients');
-  await phone.setOnline(false);
-  await getButton(page, /Dana Whitfield/).click();
-  await getButton(page, 'Client actions').click();
-  await pressInSheet(page, 'Edit client');
+  const client = await launchOfflineClientForm({ page, phone, business });
   await getField(page, 'Phone').fill('(503) 555-0111');
   await getField(page, /Job address/).fill('77 Burnside Ave, Portland, OR');
   await getButton(page, 'Save client').click();
