@@ -52,32 +52,23 @@ test('a withdrawn invitation can no longer be accepted', async ({
   expect(await newAccount.callApi('GET', '/invitations')).toEqual([]);
 });
 
-test('an invited user joins and reaches the business’s Home', async ({
-  page,
-  phone,
-  business,
-  newAccount,
-}) => {
-  await inviteAccount(business, newAccount);
-  await phone.launchApp(newAccount);
+test.describe('an invited user', () => {
+  test.beforeEach(async ({ phone, business, newAccount }) => {
+    await inviteAccount(business, newAccount);
+    await phone.launchApp(newAccount);
+  });
 
-  await getButton(page, `Join ${business.name}`).click();
+  test('joins and reaches the business’s Home', async ({ page, business }) => {
+    await getButton(page, `Join ${business.name}`).click();
 
-  await expect(getHeading(page, business.name)).toBeVisible();
-});
+    await expect(getHeading(page, business.name)).toBeVisible();
+  });
 
-test('an invited user can set up their own business instead', async ({
-  page,
-  phone,
-  business,
-  newAccount,
-}) => {
-  await inviteAccount(business, newAccount);
-  await phone.launchApp(newAccount);
+  test('can set up their own business instead', async ({ page }) => {
+    await getButton(page, 'Set up my own business').click();
 
-  await getButton(page, 'Set up my own business').click();
-
-  await expect(getField(page, 'Business name')).toBeVisible();
+    await expect(getField(page, 'Business name')).toBeVisible();
+  });
 });
 
 test('a removed member’s phone leaves the business at once', async ({

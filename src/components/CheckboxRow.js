@@ -12,7 +12,7 @@ export function CheckboxRow({ isChecked, onChange, icon, ...rowProps }) {
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
       leading={icon && <Icon name={icon} color="primary" />}
-      trailing={
+      accessory={
         <Icon
           name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
           size={24}

@@ -14,6 +14,7 @@ import { Touchable } from './Touchable';
  * @param {string} [props.icon] drawn on a disc in `tone`; or pass `leading`
  * @param {import('react').ReactNode} [props.leading]
  * @param {import('react').ReactNode} [props.trailing] non-interactive content, such as an amount
+ * @param {import('react').ReactNode} [props.accessory] an icon that stays at the end at large font scales
  * @param {import('react').ReactNode} [props.actions] buttons, outside the row's own press area
  * @param {boolean} [props.hasChevron] defaults to true for a button with nothing else at its end
  * @param {import('react').ReactNode} [props.children] extra lines under the subtitle
@@ -29,7 +30,8 @@ export function ListRow({
   trailing,
   actions,
   onPress,
-  hasChevron = Boolean(onPress) && !trailing && !actions,
+  accessory,
+  hasChevron = Boolean(onPress) && !trailing && !actions && !accessory,
   children,
   style,
   ...containerProps
@@ -66,6 +68,7 @@ export function ListRow({
         {!isLargeText && trailing ? (
           <View style={styles.trailing}>{trailing}</View>
         ) : null}
+        {accessory}
         {hasChevron && <Icon name="chevron-right" color="textMuted" />}
       </Container>
       {actions ? <View style={styles.actions}>{actions}</View> : null}

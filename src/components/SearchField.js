@@ -1,13 +1,6 @@
-import { TextInput, View } from 'react-native';
-import {
-  fonts,
-  makeStyles,
-  radii,
-  sizes,
-  spacing,
-  typography,
-  useColors,
-} from '../theme';
+import { View } from 'react-native';
+import { makeStyles, radii, sizes, spacing } from '../theme';
+import { BareInput } from './BareInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -19,15 +12,14 @@ export function SearchField({
   ...inputProps
 }) {
   const styles = useStyles();
-  const colors = useColors();
   return (
     <View style={styles.pill}>
       <Icon name="magnify" color="textMuted" />
-      <TextInput
+      <BareInput
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
-        placeholderTextColor={colors.textMuted}
+
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"
@@ -62,15 +54,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    padding: 0,
-    fontFamily: fonts.regular,
-    fontSize: typography.input.fontSize,
-    color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { minHeight: sizes.touchTarget },
 }));

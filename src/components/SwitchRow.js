@@ -19,6 +19,7 @@ export function SwitchRow({ title, isOn, onChange, isDisabled, ...rowProps }) {
           disabled={isDisabled}
           trackColor={{ false: colors.fieldBorder, true: colors.primary }}
           thumbColor={colors.onHeader}
+          activeThumbColor={colors.onHeader}
         />
       }
       {...rowProps}

@@ -1,14 +1,7 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
-import {
-  fonts,
-  makeStyles,
-  radii,
-  sizes,
-  spacing,
-  typography,
-  useColors,
-} from '../theme';
+import { View } from 'react-native';
+import { makeStyles, radii, sizes, spacing, typography } from '../theme';
+import { BareInput } from './BareInput';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -41,7 +34,6 @@ export function TextField({
   ...inputProps
 }) {
   const styles = useStyles();
-  const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
 
   function handleFocus(event) {
@@ -76,11 +68,10 @@ export function TextField({
             {prefix}
           </Text>
         ) : null}
-        <TextInput
+        <BareInput
           aria-label={label}
           aria-invalid={Boolean(error)}
-          maxFontSizeMultiplier={2}
-          placeholderTextColor={colors.textMuted}
+
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={[
@@ -124,18 +115,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.danger,
     boxShadow: `inset 0 0 0 1px ${colors.danger}`,
   },
-  // No lineHeight: iOS misplaces the text of a single-line input that has one.
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.control - 2,
-    padding: 0,
-    fontFamily: fonts.regular,
-    fontSize: typography.input.fontSize,
-    color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { minHeight: sizes.control - 2 },
   multiline: {
     minHeight: 104,
     paddingTop: 14,
