@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { makeStyles, radii, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
@@ -54,7 +54,7 @@ export function Chip({
  * @param {(value: *) => void} props.onChange
  * @param {'wrap'|'fill'|'scroll'} [props.layout] `scroll` extends over the screen's gutters
  */
-export function ChipGroup({
+export const ChipGroup = memo(function ChipGroupView({
   label,
   options,
   value,
@@ -109,7 +109,7 @@ export function ChipGroup({
       {group}
     </ScrollView>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   target: {

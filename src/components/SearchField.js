@@ -1,3 +1,4 @@
+import { startTransition, useOptimistic } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radii, sizes, spacing } from '../theme';
 import { BareInput } from './BareInput';
@@ -12,6 +13,16 @@ export function SearchField({
   ...inputProps
 }) {
   const styles = useStyles();
+  const [text, showText] = useOptimistic(value);
+
+  // Only the field renders with the keystroke; the results follow in an interruptible render.
+  function changeText(nextText) {
+    startTransition(() => {
+      showText(nextText);
+      onChangeText(nextText);
+    });
+  }
+
   return (
     <View style={styles.pill}>
       <Icon name="magnify" color="textMuted" />
@@ -20,8 +31,8 @@ export function SearchField({
         aria-label={placeholder}
         placeholder={placeholder}
 
-        value={value}
-        onChangeText={onChangeText}
+        value={text}
+        onChangeText={changeText}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -29,13 +40,13 @@ export function SearchField({
         style={styles.input}
         {...inputProps}
       />
-      {value !== '' && (
+      {text !== '' && (
         <IconButton
           icon="close-circle"
           label="Clear search"
           size={20}
           color="textMuted"
-          onPress={() => onChangeText('')}
+          onPress={() => changeText('')}
         />
       )}
     </View>

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Avatar } from '../../components/Avatar';
 import { EmptyState } from '../../components/EmptyState';
@@ -10,12 +10,11 @@ import { SearchableListScreen } from '../estimates/SearchableListScreen';
 export function ClientsScreen({ navigation }) {
   const clients = useSelector(selectClients);
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const search = useMemo(
     () => createSearch(clients, getClientSearchText),
     [clients],
   );
-  const matches = useMemo(() => search(deferredQuery), [deferredQuery, search]);
+  const matches = useMemo(() => search(query), [query, search]);
   const openForm = () => navigation.navigate('ClientForm');
 
   const renderRow = useCallback(

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { createSearch } from '../../domain/search';
 import { ESTIMATE_FILTERS } from '../../domain/statuses';
@@ -8,7 +8,7 @@ import { selectPaymentRequestsByEstimateId } from '../../store/paymentRequests';
 
 /**
  * Returns the estimates that pass `filter` and match `query` by client, address, job or number.
- * A keystroke only scans the prepared index, after the field has rendered.
+ * A keystroke only scans the prepared index.
  *
  * @param {keyof typeof ESTIMATE_FILTERS} filter
  * @param {string} query
@@ -17,7 +17,6 @@ export function useEstimateSearch(filter, query) {
   const estimates = useSelector(selectEstimates);
   const clients = useSelector(selectClients);
   const requestsByEstimateId = useSelector(selectPaymentRequestsByEstimateId);
-  const deferredQuery = useDeferredValue(query);
 
   const search = useMemo(() => {
     const clientsById = new Map(clients.map(client => [client.id, client]));
@@ -33,5 +32,5 @@ export function useEstimateSearch(filter, query) {
     });
   }, [clients, estimates, filter, requestsByEstimateId]);
 
-  return useMemo(() => search(deferredQuery), [deferredQuery, search]);
+  return useMemo(() => search(query), [query, search]);
 }
