@@ -39,13 +39,13 @@ func TestPreviewRefusesInvalidField(t *testing.T) {
 		body     testkit.JSON
 		expected map[string]apperror.Rule
 	}{
-		"deposit below 10%":     {buildDeposit(9.99), map[string]apperror.Rule{"depositPct": apperror.RuleTooSmall}},
-		"deposit above 100%":    {buildDeposit(100.01), map[string]apperror.Rule{"depositPct": apperror.RuleTooLarge}},
-		"missing depositPct":    {testkit.JSON{"amountKind": "deposit"}, map[string]apperror.Rule{"depositPct": apperror.RuleRequired}},
-		"missing fixedAmount":   {testkit.JSON{"amountKind": "fixed"}, map[string]apperror.Rule{"fixedAmount": apperror.RuleRequired}},
-		"negative amount":       {buildFixedAmount(-5), map[string]apperror.Rule{"fixedAmount": apperror.RuleTooSmall}},
-		"fraction of one cent":  {buildFixedAmount(10.005), map[string]apperror.Rule{"fixedAmount": apperror.RuleTooPrecise}},
-		"astronomical exponent": {buildFixedAmount(1e300), map[string]apperror.Rule{"fixedAmount": apperror.RuleInvalid}},
+		"deposit below 10%":    {buildDeposit(9.99), map[string]apperror.Rule{"depositPct": apperror.RuleTooSmall}},
+		"deposit above 100%":   {buildDeposit(100.01), map[string]apperror.Rule{"depositPct": apperror.RuleTooLarge}},
+		"missing depositPct":   {testkit.JSON{"amountKind": "deposit"}, map[string]apperror.Rule{"depositPct": apperror.RuleRequired}},
+		"missing fixedAmount":  {testkit.JSON{"amountKind": "fixed"}, map[string]apperror.Rule{"fixedAmount": apperror.RuleRequired}},
+		"negative amount":      {buildFixedAmount(-5), map[string]apperror.Rule{"fixedAmount": apperror.RuleTooSmall}},
+		"fraction of one cent": {buildFixedAmount(10.005), map[string]apperror.Rule{"fixedAmount": apperror.RuleTooPrecise}},
+		"amount of 301 digits": {buildFixedAmount(1e300), map[string]apperror.Rule{"fixedAmount": apperror.RuleTooLarge}},
 	} {
 		assert.Equal(t, testCase.expected, f.previewPayment(testCase.body).RequireError(apperror.ValidationFailed).Fields, name)
 	}
