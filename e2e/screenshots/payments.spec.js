@@ -8,6 +8,14 @@ const getRadio = (page, name) => page.getByRole('radio', { name });
 const waitForPreview = page =>
   expect(getButton(page, 'Send request')).toBeEnabled();
 
+async function launchPaymentForm({ page, phone, business }) {
+  await business.enablePayouts();
+  const estimate = await business.createAcceptedEstimate(KITCHEN_JOB);
+  await phone.launchApp(business.owner);
+  await openPaymentForm(page, estimate);
+  return estimate;
+}
+
 async function openFeePolicy(page) {
   await getButton(page, 'Settings').click();
   await getButton(page, /Fee policy/).click();
@@ -17,10 +25,7 @@ test.describe('when the client covers the fee', () => {
   test.use({ businessFields: { feePayer: 'client' } });
 
   test('request payment', async ({ page, phone, business, captureScreen }) => {
-    await business.enablePayouts();
-    const estimate = await business.createAcceptedEstimate(KITCHEN_JOB);
-    await phone.launchApp(business.owner);
-    await openPaymentForm(page, estimate);
+    await launchPaymentForm({ page, phone, business });
     await waitForPreview(page);
     await captureScreen('request-payment-full');
 
@@ -55,10 +60,7 @@ test.describe('when the client covers the fee', () => {
     business,
     captureScreen,
   }) => {
-    await business.enablePayouts();
-    const estimate = await business.createAcceptedEstimate(KITCHEN_JOB);
-    await phone.launchApp(business.owner);
-    await openPaymentForm(page, estimate);
+    const estimate = await launchPaymentForm({ page, phone, business });
 
     await page.route('**/payment-requests', route => route.abort());
     await getButton(page, 'Send request').click();
@@ -130,10 +132,7 @@ test('an undisclosed fee, as the owner', async ({
   business,
   captureScreen,
 }) => {
-  await business.enablePayouts();
-  const estimate = await business.createAcceptedEstimate(KITCHEN_JOB);
-  await phone.launchApp(business.owner);
-  await openPaymentForm(page, estimate);
+  await launchPaymentForm({ page, phone, business });
   await getRadio(page, 'My client').click();
   await getButton(page, 'Send request').click();
   await captureScreen('request-payment-undisclosed-fee');
