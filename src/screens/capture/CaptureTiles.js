@@ -50,6 +50,14 @@ export function CaptureTiles({ estimateId, captures }) {
 
   return (
     <>
+      {denial && (
+        <PermissionNotice
+          {...DENIAL_NOTICES[denial.permission]}
+          message={`Turn it on to ${denial.purpose}. You can still add other captures.`}
+          onOpenSettings={() => links.openSettings()}
+        />
+      )}
+      {failureMessage && <Notice tone="danger" message={failureMessage} />}
       <Column gap={TILE_GAP}>
         <Row gap={TILE_GAP} align="stretch">
           <Tile
@@ -90,14 +98,6 @@ export function CaptureTiles({ estimateId, captures }) {
           />
         </Row>
       </Column>
-      {denial && (
-        <PermissionNotice
-          {...DENIAL_NOTICES[denial.permission]}
-          message={`Turn it on to ${denial.purpose}. You can still add other captures.`}
-          onOpenSettings={() => links.openSettings()}
-        />
-      )}
-      {failureMessage && <Notice tone="danger" message={failureMessage} />}
       {importProgress && <ImportProgress {...importProgress} />}
       <ActionMenuSheet
         isVisible={isChoosingPhotoSource}
