@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { LaunchScreen } from '../screens/auth/LaunchScreen';
 import { useReminderSchedule } from '../screens/followUps/useReminderSchedule';
-import { FirstSyncScreen } from '../screens/sync/FirstSyncScreen';
+import { FirstSyncScreen } from '../screens/syncStatus/FirstSyncScreen';
 import { selectSessionStatus } from '../store/session';
 import { MainNavigator } from './MainNavigator';
 import { setupRoutes, signInRoutes } from './routes/accountRoutes';

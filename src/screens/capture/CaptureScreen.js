@@ -13,7 +13,7 @@ import { EstimateActionsSheet } from '../estimateDetail/EstimateActionsSheet';
 import { EstimateGate } from '../estimateDetail/EstimateGate';
 import { useEstimateRecords } from '../estimateDetail/useEstimateRecords';
 import { GenerationOutcomeNotice } from '../generating/GenerationOutcomeNotice';
-import { SyncBanner } from '../sync/SyncBanner';
+import { SyncBanner } from '../syncStatus/SyncBanner';
 import { CaptureList } from './cards/CaptureList';
 import { CaptureTiles } from './CaptureTiles';
 import { GenerateActions } from './GenerateActions';

@@ -5,7 +5,7 @@ import { Screen } from '../../components/Screen';
 import { selectEstimate } from '../../store/estimates';
 import { EstimateGate } from '../estimateDetail/EstimateGate';
 import { replaceEstimateScreens } from '../estimateDetail/estimateNavigation';
-import { SyncBanner } from '../sync/SyncBanner';
+import { SyncBanner } from '../syncStatus/SyncBanner';
 
 /**
  * Mounts `children` only while the estimate is a draft.

@@ -8,7 +8,7 @@ import { calculateTotals } from '../../domain/totals';
 import { selectEstimate } from '../../store/estimates';
 import { selectLineItems } from '../../store/lineItems';
 import { EstimateActionsSheet } from '../estimateDetail/EstimateActionsSheet';
-import { SyncBanner } from '../sync/SyncBanner';
+import { SyncBanner } from '../syncStatus/SyncBanner';
 import { AdjustmentsCard } from './AdjustmentsCard';
 import { DraftGate } from './DraftGate';
 import { JobCard } from './JobCard';

@@ -12,7 +12,7 @@ import { selectTimelineEvents } from '../../store/estimates';
 import { selectPaymentRequests } from '../../store/paymentRequests';
 import { FollowUpCard } from '../followUps/FollowUpCard';
 import { DeliverySheet } from '../proposal/DeliverySheet';
-import { SyncBanner } from '../sync/SyncBanner';
+import { SyncBanner } from '../syncStatus/SyncBanner';
 import { EstimateActionsSheet } from './EstimateActionsSheet';
 import { EstimateGate } from './EstimateGate';
 import { EstimateSummary } from './EstimateSummary';

@@ -4,7 +4,7 @@ import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { describeError } from '../../store/errors';
 import { useEstimateDetails } from '../../store/useEstimateDetails';
-import { SyncBanner } from '../sync/SyncBanner';
+import { SyncBanner } from '../syncStatus/SyncBanner';
 import { replaceEstimateScreens } from './estimateNavigation';
 import { useEstimateRecords } from './useEstimateRecords';
 

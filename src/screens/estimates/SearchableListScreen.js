@@ -8,7 +8,7 @@ import { SearchField } from '../../components/SearchField';
 import { SkeletonRows } from '../../components/Skeleton';
 import { useAsyncAction } from '../../store/useAsyncAction';
 import { selectAreListsLoaded, synchronize } from '../../store/syncStatus';
-import { SyncBanner } from '../sync/SyncBanner';
+import { SyncBanner } from '../syncStatus/SyncBanner';
 
 const NO_RECORDS = [];
 

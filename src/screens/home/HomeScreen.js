@@ -6,7 +6,7 @@ import { Row } from '../../components/Stack';
 import { Tile } from '../../components/Tile';
 import { selectHomeSummary } from '../../store/home';
 import { FollowUpList } from '../followUps/FollowUpList';
-import { SyncBanner } from '../sync/SyncBanner';
+import { SyncBanner } from '../syncStatus/SyncBanner';
 import { CountCards } from './CountCards';
 import { HomeHeader } from './HomeHeader';
 import { useCurrentTime } from './useCurrentTime';

@@ -17,7 +17,7 @@ import { useOfflineReason } from '../../store/useOfflineReason';
 import { makeStyles, radii, spacing } from '../../theme';
 import { EstimateGate } from '../estimateDetail/EstimateGate';
 import { replaceEstimateScreens } from '../estimateDetail/estimateNavigation';
-import { SyncBanner } from '../sync/SyncBanner';
+import { SyncBanner } from '../syncStatus/SyncBanner';
 import { PhotosSheet } from './PhotosSheet';
 import {
   createProposalHtml,

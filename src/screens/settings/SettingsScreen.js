@@ -11,7 +11,7 @@ import { formatCount } from '../../domain/format';
 import { selectBusiness } from '../../store/business';
 import { selectAccount, selectIsOwner } from '../../store/session';
 import { selectMembers } from '../../store/team';
-import { SyncBanner } from '../sync/SyncBanner';
+import { SyncBanner } from '../syncStatus/SyncBanner';
 import { BusinessAvatar } from './BusinessAvatar';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { PAYOUT_BADGES, usePayoutStatus } from './payoutStatus';
