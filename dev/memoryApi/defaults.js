@@ -7,7 +7,7 @@ export const BUSINESS_ID = '00000000-0000-4000-8000-0000000000b1';
 export const USER_ID = '00000000-0000-4000-8000-0000000000a1';
 export const USER_EMAIL = 'sam@alderfloor.example';
 export const PUBLIC_URL = 'https://chalkline.example';
-export const TIME_ZONE = 'America/Los_Angeles';
+const TIME_ZONE = 'America/Los_Angeles';
 export const FEE_RATES = {
   cardFeePct: 2.9,
   cardFeeFixed: 0.3,

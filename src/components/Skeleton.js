@@ -14,7 +14,7 @@ const PULSE_DURATION_MS = 900;
 const TITLE_WIDTHS = ['80%', '58%', '70%'];
 
 /** A placeholder bar. */
-export function Skeleton({ width = '100%', height = 12, style }) {
+function Skeleton({ width = '100%', height = 12, style }) {
   const backgroundColor = useColors().neutralTint;
   return (
     <View style={[styles.bar, { width, height, backgroundColor }, style]} />

@@ -1,6 +1,6 @@
 import { formatCount } from './format';
 
-export const MAX_CAPTURE_COUNT = 200;
+const MAX_CAPTURE_COUNT = 200;
 export const MAX_PHOTO_COUNT = 30;
 
 /** What the user calls each kind of capture, in the order that summaries list them. */

@@ -2,7 +2,7 @@
 // ISO 8601 string, a Date or epoch milliseconds, and is shown in the business's `timeZone`.
 import { addDays, differenceInCalendarDays, format, parseISO } from 'date-fns';
 
-export const DEFAULT_VALIDITY_DAYS = 30;
+const DEFAULT_VALIDITY_DAYS = 30;
 
 const wallClockFormats = new Map();
 
@@ -47,18 +47,18 @@ export function getDeviceTimeZone() {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
-/** @returns {Date} Midnight of `date` on the phone's clock, as a date picker expects. */
-export function toLocalDate(date) {
+/** @returns {Date} Midnight of `date` on the phone's clock. */
+function toLocalDate(date) {
   return parseISO(date);
 }
 
-/** @param {Date} localDate A date picker's value. @returns {string} */
-export function fromLocalDate(localDate) {
+/** @param {Date} localDate @returns {string} */
+function fromLocalDate(localDate) {
   return format(localDate, 'yyyy-MM-dd');
 }
 
 /** @returns {string} The calendar date `dayCount` days after `date`. */
-export function addCalendarDays(date, dayCount) {
+function addCalendarDays(date, dayCount) {
   return fromLocalDate(addDays(toLocalDate(date), dayCount));
 }
 
@@ -89,7 +89,7 @@ export function formatShortDate(date, today = date) {
 }
 
 /** `Today`, `Yesterday`, `Tomorrow` or a short date. */
-export function formatRelativeDate(date, today) {
+function formatRelativeDate(date, today) {
   const names = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
   return names[countCalendarDays(today, date)] ?? formatShortDate(date, today);
 }

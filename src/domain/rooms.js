@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 /** The wall area that each door or window removes. */
-export const OPENING_AREA_SQFT = 20;
+const OPENING_AREA_SQFT = 20;
 
 /** @typedef {{lengthFt: number, widthFt: number, heightFt: number, openings: number}} RoomDimensions */
 

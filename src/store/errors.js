@@ -7,7 +7,7 @@ const describeRule = rule =>
   FIELD_RULE_MESSAGES[rule] ?? FIELD_RULE_MESSAGES.invalid;
 
 /** @param {{fields?: Record<string, string>} | null} error @returns {Record<string, string>} */
-export function describeFieldErrors(error) {
+function describeFieldErrors(error) {
   return Object.fromEntries(
     Object.entries(error?.fields ?? {}).map(([field, rule]) => [
       field,

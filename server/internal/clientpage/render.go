@@ -27,14 +27,6 @@ var templates = template.Must(template.New("").Funcs(template.FuncMap{
 	"formatItems": formatItems,
 }).ParseFS(templateFiles, "templates/*.gohtml"))
 
-var unitLabels = map[model.Unit]string{
-	model.UnitEach:       "each",
-	model.UnitSquareFoot: "sq ft",
-	model.UnitLinearFoot: "lin ft",
-	model.UnitHour:       "hr",
-	model.UnitSquareYard: "sq yd",
-}
-
 // page is what every page about a proposal shows.
 type page struct {
 	*estimate.ProposalView
@@ -77,7 +69,7 @@ func formatItems(lineItems []model.ProposalLineItem) []itemRow {
 	for index, item := range lineItems {
 		rows[index] = itemRow{
 			Description: item.Description,
-			Factors:     formatQuantity(item.Qty) + " " + unitLabels[item.Unit] + " × " + money.Format(item.UnitPrice),
+			Factors:     formatQuantity(item.Qty) + " " + item.Unit.GetLabel() + " × " + money.Format(item.UnitPrice),
 			LineTotal:   money.Format(item.LineTotal),
 		}
 	}
