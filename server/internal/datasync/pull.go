@@ -75,6 +75,9 @@ func (s *Service) Pull(ctx context.Context, actor model.Actor, since int64) (*ap
 		return page, nil
 	}
 	err := s.DB.ReadSnapshot(ctx, func(snapshot *gorm.DB) error {
+		if err := checkCursorNotSkipped(snapshot, actor.BusinessID, since); err != nil {
+			return err
+		}
 		var business model.Business
 		if err := snapshot.Where("id = ?", actor.BusinessID).Take(&business).Error; err != nil {
 			return err
