@@ -61,6 +61,7 @@ describe('payments', () => {
     expect(
       await screen.findByLabelText('Cost to you $29.30'),
     ).toBeOnTheScreen();
+    expect(screen.getByText(/keeps its \$29\.30 fee/)).toBeOnTheScreen();
   });
 
   test('copies a request’s link', async () => {

@@ -38,6 +38,12 @@ function ConfirmedBreakdown({ request }) {
           />
         )}
       </FeeRows>
+      {request.refundedAmount > 0 && (
+        <Text variant="caption">
+          The processor keeps its {formatMoney(request.feeAmount)} fee after a
+          refund.
+        </Text>
+      )}
       {previewedFee && previewedFee.feeAmount !== request.feeAmount && (
         <Notice
           tone="warning"
