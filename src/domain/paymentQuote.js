@@ -39,11 +39,13 @@ const FIXED_AMOUNT_RULES = createAmountRules(
 
 /** @returns {PaymentForm} The form that asks for the same payment as `request`. */
 export function createResendForm(request, remainingAmount) {
+  const isCardAllowed = request.methods.includes('card');
   const form = {
     ...DEFAULT_PAYMENT_FORM,
-    isCardAllowed: request.methods.includes('card'),
+    isCardAllowed,
     isBankDebitAllowed: request.methods.includes('bank_debit'),
-    feePayer: request.feePayer,
+    // Without a card, `feePayer` is always `contractor` and records no choice.
+    feePayer: isCardAllowed ? request.feePayer : 'policy',
   };
   if (request.amountKind === 'deposit') {
     const { depositPct } = request;

@@ -91,7 +91,7 @@ test.each([
   [{ amountKind: 'full', baseAmount: 2000 }],
   [{ amountKind: 'full', baseAmount: 1500 }],
 ])('re-sending %j asks for the same payment', amount => {
-  const terms = { methods: ['bank_debit'], feePayer: 'client' };
+  const terms = { methods: ['card', 'bank_debit'], feePayer: 'client' };
   const form = createResendForm(
     { ...amount, ...terms },
     CONTEXT.remainingAmount,
@@ -101,4 +101,18 @@ test.each([
     baseAmount: amount.baseAmount,
     ...terms,
   });
+});
+
+test('re-sending a bank-only request leaves the card fee to the policy', () => {
+  const form = createResendForm(
+    {
+      amountKind: 'full',
+      baseAmount: 2000,
+      methods: ['bank_debit'],
+      feePayer: 'contractor',
+    },
+    CONTEXT.remainingAmount,
+  );
+
+  expect(form).toMatchObject({ isCardAllowed: false, feePayer: 'policy' });
 });
