@@ -100,3 +100,16 @@ export function isFeePassedOn(feeBreakdowns) {
 export function findFeeBreakdown(feeBreakdowns, method) {
   return feeBreakdowns.find(breakdown => breakdown.method === method);
 }
+
+/** Whether two lists of breakdowns have the same methods, charges and net payouts. */
+export function areFeeBreakdownsEqual(firstBreakdowns, secondBreakdowns) {
+  return (
+    firstBreakdowns.length === secondBreakdowns.length &&
+    firstBreakdowns.every(({ method, clientCharge, netPayout }) => {
+      const other = findFeeBreakdown(secondBreakdowns, method);
+      return (
+        other?.clientCharge === clientCharge && other.netPayout === netPayout
+      );
+    })
+  );
+}

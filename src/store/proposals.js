@@ -1,5 +1,8 @@
 import { changeOnServer } from './thunkHelpers';
-import { synchronizeEstimate } from './synchronizeEstimate';
+import {
+  synchronizeEstimate,
+  synchronizeRecipient,
+} from './synchronizeEstimate';
 
 /**
  * Brings the estimate, its client and the business level with the server, and resolves the cursor
@@ -24,8 +27,14 @@ export const sendEstimate = ({ estimateId, deliveryChannel, cursor, pdfUri }) =>
   );
 
 /** @param {{estimateId: string, deliveryChannel: 'email' | 'sms'}} input */
-export const resendEstimate = ({ estimateId, deliveryChannel }) =>
-  changeOnServer(
-    api => api.resendEstimate(estimateId, { deliveryChannel }),
-    'estimate',
-  );
+export const resendEstimate =
+  ({ estimateId, deliveryChannel }) =>
+  async dispatch => {
+    await dispatch(synchronizeRecipient(estimateId));
+    return dispatch(
+      changeOnServer(
+        api => api.resendEstimate(estimateId, { deliveryChannel }),
+        'estimate',
+      ),
+    );
+  };

@@ -39,3 +39,19 @@ export const synchronizeEstimate = estimateId =>
     }
     return replica.checkpoint.cursor;
   });
+
+/**
+ * Runs `synchronizeEstimate` if the estimate's client has unsynced changes. The server mails the
+ * address that it has, which must be the one that the user sees.
+ */
+export const synchronizeRecipient = estimateId => async dispatch => {
+  const hasUnsyncedChanges = await dispatch(
+    runInWorkspace(({ replica: { view } }) => {
+      const clientId = view.getLocalVersion('estimate', estimateId)?.clientId;
+      return view.getChanges(clientId).length > 0;
+    }),
+  );
+  if (hasUnsyncedChanges) {
+    await dispatch(synchronizeEstimate(estimateId));
+  }
+};

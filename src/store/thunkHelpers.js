@@ -56,9 +56,23 @@ export const runOnline =
     return sendRequest(api);
   };
 
+/** As `runOnline`. A 409 pulls before it rejects, since it means that the phone was behind. */
+export const runWithPullOnConflict =
+  sendRequest => async (dispatch, getState, services) => {
+    const { engine } = requireWorkspace(services);
+    try {
+      return await dispatch(runOnline(sendRequest));
+    } catch (error) {
+      if (error.statusCode === 409) {
+        await Promise.allSettled([engine.synchronize()]);
+      }
+      throw error;
+    }
+  };
+
 /**
  * Sends a request that changes records on the server, and resolves its response once the store
- * shows the change. A 409 also pulls, since it means that the phone was behind.
+ * shows the change. A 409 also pulls.
  *
  * @param {(api: import('../api/createApi').Api) => Promise<any>} sendRequest
  * @param {string} [entity] That of the record in the response.
@@ -67,12 +81,7 @@ export const changeOnServer =
   (sendRequest, entity) => async (dispatch, getState, services) => {
     const { replica, engine } = requireWorkspace(services);
     const { cursor } = replica.checkpoint;
-    const record = await dispatch(runOnline(sendRequest)).catch(async error => {
-      if (error.statusCode === 409) {
-        await Promise.allSettled([engine.synchronize()]);
-      }
-      throw error;
-    });
+    const record = await dispatch(runWithPullOnConflict(sendRequest));
     // The request has succeeded, whatever becomes of the pull. The response may stand in for it
     // only if no pull since the request could have brought a newer copy.
     const saveResponse = () =>

@@ -11,8 +11,9 @@ import {
   formatMoney,
   formatPercentage,
 } from '../../domain/format';
+import { subtractAmount } from '../../domain/money';
 import { DEPOSIT_PRESETS } from '../../domain/paymentQuote';
-import { getAmountLabel } from '../../domain/payments';
+import { PAYMENT_LIMITS, getAmountLabel } from '../../domain/payments';
 import { spacing, typography } from '../../theme';
 import { formatFigure } from './formatFigure';
 
@@ -29,6 +30,19 @@ function describeShare({ depositPct }, total, isBalance) {
     return `${formatPercentage(depositPct)} of ${formatMoney(total)}`;
   }
   return isBalance ? `of ${formatMoney(total)}` : 'The whole job';
+}
+
+function getAmountWarning(quote, { isDeposit, total, remainingAmount }) {
+  if (quote.amountError) {
+    return undefined;
+  }
+  const leftover = subtractAmount(remainingAmount, quote.baseAmount);
+  if (leftover > 0 && leftover < PAYMENT_LIMITS.baseAmount.minimum) {
+    return `This leaves ${formatMoney(leftover)}, too little to request later.`;
+  }
+  return isDeposit && remainingAmount < total
+    ? `This is on top of ${formatMoney(subtractAmount(total, remainingAmount))} already requested or paid.`
+    : undefined;
 }
 
 function AmountSummary({ quote, estimate, isBalance }) {
@@ -81,6 +95,11 @@ export function AmountCard({
   const isFixed = values.amountKind === 'fixed';
   const isDeposit = values.amountKind === 'deposit';
   const isCustomDeposit = isDeposit && values.depositPreset === 'other';
+  const warning = getAmountWarning(quote, {
+    isDeposit,
+    total: estimate.total,
+    remainingAmount,
+  });
 
   // A blank field is not an error yet: the Send button says what is missing.
   const getFieldProps = name => ({
@@ -143,6 +162,11 @@ export function AmountCard({
       )}
       {!isFixed && !isCustomDeposit && (
         <FieldError message={quote.amountError} />
+      )}
+      {warning && (
+        <Text variant="caption" color="warning">
+          {warning}
+        </Text>
       )}
     </Card>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Notice } from '../../components/Notice';
+import { formatMoney } from '../../domain/format';
 
 const POLICY_CHANGE_MESSAGES = {
   contractor:
@@ -12,11 +13,17 @@ const POLICY_CHANGE_MESSAGES = {
 /**
  * What stands between the form and a sent request, other than the form's own fields.
  *
- * @param {{business: object, isOwner: boolean, isFeeUndisclosed: boolean}} props
+ * @param {{business: object, remainingAmount: number, isOwner: boolean, isFeeUndisclosed: boolean}} props
  */
-export function RequestNotices({ business, isOwner, isFeeUndisclosed }) {
+export function RequestNotices({
+  business,
+  remainingAmount,
+  isOwner,
+  isFeeUndisclosed,
+}) {
   const navigation = useNavigation();
   const [initialPolicy] = useState(business.feePayer);
+  const [initialRemainingAmount] = useState(remainingAmount);
   return (
     <>
       {!business.payoutReady && (
@@ -42,6 +49,17 @@ export function RequestNotices({ business, isOwner, isFeeUndisclosed }) {
           tone="warning"
           title="The fee policy just changed."
           message={POLICY_CHANGE_MESSAGES[business.feePayer]}
+        />
+      )}
+      {remainingAmount !== initialRemainingAmount && (
+        <Notice
+          tone="warning"
+          title={
+            remainingAmount < initialRemainingAmount
+              ? 'Another request was just sent.'
+              : 'An earlier request no longer counts.'
+          }
+          message={`${formatMoney(remainingAmount)} is now left to request. Check the amount before you send.`}
         />
       )}
       {isFeeUndisclosed && !isOwner && (

@@ -75,6 +75,7 @@ export function RequestPaymentForm({
   const sending = useSendRequest({
     requestId,
     records,
+    feeBreakdowns: quote.feeBreakdowns,
     onSent: clearDraft,
     onPreviewChanged: serverPreview.refresh,
   });
@@ -115,6 +116,7 @@ export function RequestPaymentForm({
     <Screen title="Request payment" footer={footer}>
       <RequestNotices
         business={business}
+        remainingAmount={remainingAmount}
         isOwner={isOwner}
         isFeeUndisclosed={isFeeUndisclosed}
       />

@@ -56,6 +56,10 @@ function RequestPayment({ estimateId, resendRequestId }) {
     selectPaymentRequests(state, estimateId),
   );
   const [requestId] = useState(createId);
+  // The count retires a draft once any request is created, even one whose response was lost.
+  const [draftKey] = useState(
+    `paymentRequest:${resendRequestId ?? estimateId}:${paymentRequests.length}`,
+  );
 
   // Leaving out this screen's own request keeps its figures still while it closes.
   const otherRequests = paymentRequests.filter(({ id }) => id !== requestId);
@@ -96,7 +100,7 @@ function RequestPayment({ estimateId, resendRequestId }) {
           ? createResendForm(failedRequest, remainingAmount)
           : DEFAULT_PAYMENT_FORM
       }
-      draftKey={`paymentRequest:${resendRequestId ?? estimateId}`}
+      draftKey={draftKey}
     />
   );
 }

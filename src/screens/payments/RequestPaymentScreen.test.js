@@ -4,23 +4,15 @@ import {
   pressControl,
   renderEstimateScreen,
 } from '../../../dev/testKit/estimateScreens';
-import { pressButton, typeInto } from '../../../dev/testKit/userActions';
-
-const CLIENT_PAYS = {
-  business: { feePayer: 'client' },
-  estimate: { feeDisclosed: true },
-};
-
-const renderForm = options => renderEstimateScreen('RequestPayment', options);
-const getSendButton = () =>
-  screen.getByRole('button', { name: 'Send request' });
-const pressSend = () => pressControl('button', 'Send request');
-const listRequests = server => server.records.list('paymentRequest');
-
-async function typeFixedAmount(text) {
-  await pressControl('radio', 'Fixed amount');
-  await typeInto('Amount', text);
-}
+import {
+  CLIENT_PAYS,
+  getSendButton,
+  listRequests,
+  pressSend,
+  renderForm,
+  typeFixedAmount,
+} from '../../../dev/testKit/paymentForm';
+import { pressButton } from '../../../dev/testKit/userActions';
 
 describe('the preview', () => {
   test('shows the net payout of each payer', async () => {
@@ -78,6 +70,24 @@ describe('the preview', () => {
       await screen.findByText(/more than the 3% that Visa/),
     ).toBeOnTheScreen();
     expect(screen.getByLabelText('2.9% of $1,030.18 $29.88')).toBeOnTheScreen();
+  });
+});
+
+describe('the amount has a warning', () => {
+  test('when it leaves less than the smallest request', async () => {
+    await renderForm();
+
+    await typeFixedAmount('999.52');
+
+    expect(screen.getByText(/leaves \$0\.48, too little/)).toBeOnTheScreen();
+  });
+
+  test('when a deposit follows another request', async () => {
+    await renderForm({ estimate: { paymentRequests: [{ baseAmount: 400 }] } });
+
+    await pressControl('radio', 'Deposit');
+
+    expect(screen.getByText(/on top of \$400\.00/)).toBeOnTheScreen();
   });
 });
 

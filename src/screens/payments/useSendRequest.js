@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { runAfterSheetCloses } from '../../components/sheetTransition';
 import { showToast } from '../../components/Toast';
+import { areFeeBreakdownsEqual } from '../../domain/fees';
 import { formatMoney } from '../../domain/format';
 import { createPaymentMessage } from '../../domain/messages';
 import {
@@ -19,12 +20,14 @@ import { useLinkActions } from '../estimateDetail/useLinkActions';
  * @param {object} options
  * @param {string} options.requestId The same for every attempt, so a retry creates no second request.
  * @param {{business: object, client: object, estimate: object}} options.records
+ * @param {object[]} options.feeBreakdowns Those on screen, which an earlier attempt may not have.
  * @param {() => void} options.onSent
  * @param {() => void} options.onPreviewChanged
  */
 export function useSendRequest({
   requestId,
   records,
+  feeBreakdowns,
   onSent,
   onPreviewChanged,
 }) {
@@ -38,16 +41,23 @@ export function useSendRequest({
     const { client } = records;
     onSent();
     navigation.goBack();
+    const amount = formatMoney(request.baseAmount);
+    if (!areFeeBreakdownsEqual(request.feeBreakdowns, feeBreakdowns)) {
+      showToast({
+        tone: 'warning',
+        message: `Your request for ${amount} had already gone through, without your latest changes. To change it, cancel it first.`,
+      });
+    } else if (request.deliveryChannel === 'email') {
+      showToast({
+        tone: 'success',
+        message: `Request for ${amount} sent to ${client.email}`,
+      });
+    }
     if (request.deliveryChannel === 'sms') {
       const message = createPaymentMessage({ ...records, request });
       runAfterSheetCloses(() =>
         textLink(request.linkUrl, message, client.phone),
       );
-    } else {
-      showToast({
-        tone: 'success',
-        message: `Request for ${formatMoney(request.baseAmount)} sent to ${client.email}`,
-      });
     }
   });
 

@@ -1,9 +1,25 @@
 import { useEffect, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { areFeeBreakdownsEqual } from '../../domain/fees';
 import { previewPaymentRequest } from '../../store/paymentRequests';
-import { selectIsOnline } from '../../store/syncStatus';
+import { selectIsOnline, synchronize } from '../../store/syncStatus';
 
 const DEBOUNCE_MS = 150;
+
+/**
+ * A preview that differs from `quote` or `remainingAmount` means that the phone missed a change.
+ * It is pulled before the preview resolves, so that the user sees it before they can send.
+ */
+async function fetchPreview(dispatch, { quote, remainingAmount }) {
+  const preview = await dispatch(previewPaymentRequest(quote.input));
+  if (
+    preview.remainingAmount !== remainingAmount ||
+    !areFeeBreakdownsEqual(preview.feeBreakdowns, quote.feeBreakdowns)
+  ) {
+    await dispatch(synchronize());
+  }
+  return preview;
+}
 
 /**
  * The server's preview of `quote`. It is dropped as soon as the quote or the balance changes,
@@ -30,9 +46,7 @@ export function useServerPreview(quote, { remainingAmount, isEnabled }) {
     }
     let isCurrent = true;
     const timer = setTimeout(async () => {
-      const outcome = await dispatch(
-        previewPaymentRequest(JSON.parse(key).quote.input),
-      ).then(
+      const outcome = await fetchPreview(dispatch, JSON.parse(key)).then(
         preview => ({ preview }),
         error => ({ error }),
       );
