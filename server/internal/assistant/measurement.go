@@ -26,14 +26,6 @@ type quantity struct {
 	source string
 }
 
-var unitLabels = map[model.Unit]string{
-	model.UnitEach:       "each",
-	model.UnitSquareFoot: "sq ft",
-	model.UnitSquareYard: "sq yd",
-	model.UnitLinearFoot: "lin ft",
-	model.UnitHour:       "hr",
-}
-
 func listRoomMeasurements(room model.RoomScan) []Measurement {
 	id := room.ID.String()
 	perimeter := room.GetPerimeterFt().Round(2)
@@ -75,7 +67,7 @@ func sumMeasurements(measurements []Measurement, unit model.Unit, wastePct decim
 		baseSum = baseSum.Add(measurement.Value.Mul(factor))
 		terms[index] = measurement.Label + " " + measurement.Value.String()
 		if measurement.Unit != unit {
-			terms[index] += " " + unitLabels[measurement.Unit]
+			terms[index] += " " + measurement.Unit.GetLabel()
 		}
 	}
 	source := strings.Join(terms, " + ")

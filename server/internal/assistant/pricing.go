@@ -122,7 +122,7 @@ func (p pricer) applyPriceList(lineItem *model.LineItem, priceItemID string) str
 		// The model has probably copied the listed price, which must not multiply another unit.
 		lineItem.UnitPrice = decimal.Zero
 		return fmt.Sprintf("Needs a price: your list has %s / %s, not / %s",
-			money.Format(price.UnitPrice), unitLabels[price.Unit], unitLabels[lineItem.Unit])
+			money.Format(price.UnitPrice), price.Unit.GetLabel(), lineItem.Unit.GetLabel())
 	}
 	lineItem.PriceItemID, lineItem.Unit, lineItem.UnitPrice = &price.ID, price.Unit, price.UnitPrice
 	return ""
@@ -145,8 +145,10 @@ func (p pricer) applyQuantity(lineItem *model.LineItem, line OutputLine) (string
 		return "", fmt.Errorf("qty comes to %s, but must be above 0 and at most %s", derived.value, maxQuantity)
 	}
 	lineItem.Qty = derived.value
-	if isMeasured || wastePct.IsPositive() || lineItem.Unit != line.Unit {
-		lineItem.QuantitySource = new(fmt.Sprintf("%.*s", maxQuantitySourceRunes, derived.source))
+	lineItem.QuantitySource = new(fmt.Sprintf("%.*s", maxQuantitySourceRunes, derived.source))
+	if !isMeasured && wastePct.IsZero() && lineItem.Unit == line.Unit {
+		// The derived source would only repeat the quantity.
+		lineItem.QuantitySource = new("Estimated, not measured")
 	}
 	if !isMeasured && len(measurements) > 0 {
 		return "Check the quantity: the measurements are in a different unit", nil

@@ -85,6 +85,12 @@ func TestWasteIsAddedToAnEstimatedQuantity(t *testing.T) {
 	assert.Equal(t, new("Estimated 200, plus 15% waste"), lineItem.QuantitySource)
 }
 
+func TestAQuantityWithoutMeasurementsSaysThatItIsEstimated(t *testing.T) {
+	lineItem := priceTestLine(t, OutputLine{Description: plankPrice.Name, Unit: model.UnitSquareFoot, Qty: 200})
+
+	assert.Equal(t, new("Estimated, not measured"), lineItem.QuantitySource)
+}
+
 func TestAPriceItemOverridesTheModelsPrice(t *testing.T) {
 	for name, line := range map[string]OutputLine{
 		"by id":                      {Description: "New floor", PriceItemID: plankPrice.ID.String()},
