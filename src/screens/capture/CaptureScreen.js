@@ -19,14 +19,15 @@ import { CaptureTiles } from './CaptureTiles';
 import { GenerateActions } from './GenerateActions';
 import { JobHeading } from './JobHeading';
 import { FloorTotal } from './measure/FloorTotal';
+import { useCaptureSources } from './useCaptureSources';
 
 const DRAFT_TITLE = 'Capture the job';
 
-function DraftIntroduction({ estimateId, captures }) {
+function DraftIntroduction({ estimateId, captures, sources }) {
   return (
     <>
       <GenerationOutcomeNotice estimateId={estimateId} />
-      <CaptureTiles estimateId={estimateId} captures={captures} />
+      <CaptureTiles sources={sources} />
       <SyncBanner />
       {captures.length === 0 && (
         <Column gap={spacing.sm} style={styles.hint}>
@@ -61,6 +62,7 @@ function ReadOnlyIntroduction({ hasCaptures }) {
 function LoadedCaptureScreen({ navigation, estimateId }) {
   const { estimate, client } = useEstimateRecords(estimateId);
   const captures = useSelector(state => selectCaptures(state, estimateId));
+  const sources = useCaptureSources(estimateId, captures);
   const [isShowingActions, setIsShowingActions] = useState(false);
   const isDraft = estimate.status === 'draft';
   const hasCaptures = captures.length > 0;
@@ -84,12 +86,20 @@ function LoadedCaptureScreen({ navigation, estimateId }) {
       contentStyle={styles.content}
       footer={
         isDraft && (
-          <GenerateActions estimateId={estimateId} hasCaptures={hasCaptures} />
+          <GenerateActions
+            estimateId={estimateId}
+            hasCaptures={hasCaptures}
+            isImporting={Boolean(sources.importProgress)}
+          />
         )
       }
     >
       {isDraft ? (
-        <DraftIntroduction estimateId={estimateId} captures={captures} />
+        <DraftIntroduction
+          estimateId={estimateId}
+          captures={captures}
+          sources={sources}
+        />
       ) : (
         <ReadOnlyIntroduction hasCaptures={hasCaptures} />
       )}

@@ -8,7 +8,6 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
 import { useDevice } from '../../store/deviceContext';
-import { useCaptureSources } from './useCaptureSources';
 
 const TILE_GAP = 10;
 const DENIAL_NOTICES = {
@@ -38,12 +37,15 @@ function ImportProgress({ noun, index, count }) {
   );
 }
 
-/** The buttons that add each kind of capture, and why the last one could not. */
-export function CaptureTiles({ estimateId, captures }) {
+/**
+ * The buttons that add each kind of capture, and why the last one could not.
+ *
+ * @param {{sources: ReturnType<import('./useCaptureSources').useCaptureSources>}} props
+ */
+export function CaptureTiles({ sources }) {
   const { links } = useDevice();
   const canScanRooms = useCanScanRooms();
-  const { startSource, denial, failureMessage, importProgress } =
-    useCaptureSources(estimateId, captures);
+  const { startSource, denial, failureMessage, importProgress } = sources;
   const [isChoosingPhotoSource, setIsChoosingPhotoSource] = useState(false);
 
   const isImporting = Boolean(importProgress);

@@ -58,6 +58,16 @@ test('says how many library photos did not fit', async () => {
   expect(device.imagePicker.pickImages).toHaveBeenCalledWith({ limit: 1 });
 });
 
+test('Generate waits until the picked photos are added', async () => {
+  const { device } = await renderCapture({ captures: createPhotos(1) });
+  jest.spyOn(device.images, 'resize').mockReturnValue(new Promise(() => {}));
+
+  await pickFromLibrary();
+
+  expect(await screen.findByText('Adding photo 1 of 1')).toBeOnTheScreen();
+  expect(await findButton('Generate estimate')).toBeDisabled();
+});
+
 test('keeps the other photos when one is unreadable', async () => {
   const { device } = await renderCapture();
   const files = [
