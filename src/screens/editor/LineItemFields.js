@@ -35,6 +35,8 @@ export function LineItemFields({ form, estimateId }) {
   const [isMeasuring, setIsMeasuring] = useState(false);
   const clearQuantitySource = () =>
     setValue('quantitySource', null, AS_USER_EDIT);
+  // A rewritten line may be other work, so only its new description can match a price item.
+  const unlinkPriceItem = () => setValue('priceItemId', null, AS_USER_EDIT);
 
   function applyMeasuredQuantity(measured) {
     setValue('qty', formatNumber(measured.qty), AS_USER_EDIT);
@@ -54,6 +56,7 @@ export function LineItemFields({ form, estimateId }) {
           multiline
           autoFocus={formState.defaultValues.description === ''}
           inputStyle={styles.description}
+          onChangeText={unlinkPriceItem}
         />
         <UnitField control={control} onChange={clearQuantitySource} />
         <FormField

@@ -52,6 +52,7 @@ function LineItemForm({ estimateId, lineItemId, priceItemId }) {
     if (priceItemId) {
       navigation.goBack();
     } else {
+      form.setFocus('description');
       form.reset();
     }
   }

@@ -92,6 +92,25 @@ test('"Update my price list" saves the line’s price to the list', async () => 
   await expectServerRecords(phone, 'priceItem', [{ unitPrice: 85 }]);
 });
 
+test('a listed line rewritten as other work is saved as a new price', async () => {
+  const phone = await renderEditor({ priceItems: [LISTED_LABOR] });
+  await pressButton('Add from price list');
+  await pressButton(/^Labor/);
+
+  await typeInto('Description', 'Cleanup');
+  await typeInto('Quantity', '2');
+  await typeInto('Unit price', '40');
+  await userEvent.press(
+    await screen.findByRole('checkbox', { name: /my price list/ }),
+  );
+  await pressButton('Save item');
+
+  await expectServerRecords(phone, 'priceItem', [
+    LISTED_LABOR,
+    { name: 'Cleanup', unitPrice: 40 },
+  ]);
+});
+
 test('a line added from the price list takes its unit and price', async () => {
   const phone = await renderEditor({ priceItems: [LISTED_LABOR] });
 
