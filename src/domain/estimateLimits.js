@@ -1,6 +1,16 @@
-import { calculateTotals, MAX_ESTIMATE_TOTAL } from './totals';
+import {
+  applyDiscountAndTax,
+  calculateTotals,
+  MAX_ESTIMATE_TOTAL,
+} from './totals';
 
 export const MAX_LINE_ITEM_COUNT = 500;
+
+/** @param {number} subtotal @param {{discountAmt: number, taxRatePct: number}} estimate */
+export function exceedsTotalLimit(subtotal, estimate) {
+  const { total } = applyDiscountAndTax(subtotal, estimate);
+  return Math.max(subtotal, total) > MAX_ESTIMATE_TOTAL;
+}
 
 /**
  * The error code with which the server would refuse an estimate with these lines, if any.
@@ -13,8 +23,8 @@ export function findExceededLimit(lineItems, estimate) {
   if (lineItems.length > MAX_LINE_ITEM_COUNT) {
     return 'line_item_limit_exceeded';
   }
-  const { subtotal, total } = calculateTotals(lineItems, estimate);
-  return Math.max(subtotal, total) > MAX_ESTIMATE_TOTAL
+  const { subtotal } = calculateTotals(lineItems, estimate);
+  return exceedsTotalLimit(subtotal, estimate)
     ? 'total_limit_exceeded'
     : undefined;
 }

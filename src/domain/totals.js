@@ -13,15 +13,22 @@ export function calculateLineTotal({ qty, unitPrice }) {
   return multiplyAmount(unitPrice, qty);
 }
 
+/** @param {{qty: number, unitPrice: number}[]} lineItems @param {{discountAmt: number, taxRatePct: number}} estimate */
+export function calculateTotals(lineItems, estimate) {
+  return applyDiscountAndTax(
+    sumAmounts(lineItems.map(calculateLineTotal)),
+    estimate,
+  );
+}
+
 /**
  * A `discountAmt` above the subtotal is capped, so the total is never negative.
  *
- * @param {{qty: number, unitPrice: number}[]} lineItems
+ * @param {number} subtotal
  * @param {{discountAmt: number, taxRatePct: number}} estimate
  * @returns {{subtotal: number, appliedDiscount: number, taxAmt: number, total: number}}
  */
-export function calculateTotals(lineItems, { discountAmt, taxRatePct }) {
-  const subtotal = sumAmounts(lineItems.map(calculateLineTotal));
+export function applyDiscountAndTax(subtotal, { discountAmt, taxRatePct }) {
   const appliedDiscount = Math.min(discountAmt, subtotal);
   const taxableAmount = subtractAmount(subtotal, appliedDiscount);
   const taxAmt = calculatePercentage(taxableAmount, taxRatePct);

@@ -11,7 +11,8 @@ import {
   typeInto,
 } from '../../../dev/testKit/userActions';
 import * as format from '../../domain/format';
-import { updateLineItem } from '../../store/lineItems';
+import { addLineItems, updateLineItem } from '../../store/lineItems';
+import { Replica } from '../../sync/Replica';
 
 const TILE = { description: 'Tile', qty: 10, unit: 'sqft', unitPrice: 10 };
 const GROUT = { description: 'Grout', qty: 1, unit: 'ea', unitPrice: 30 };
@@ -48,6 +49,46 @@ test('a subtotal that drops below the discount gives a total of 0 and an error',
   expect(
     screen.getByText('Can’t be more than the $30.00 subtotal.'),
   ).toBeOnTheScreen();
+});
+
+test('a refused discount is applied once the subtotal covers it', async () => {
+  const phone = await renderEditor({ lineItems: [TILE] });
+  await typeInto('Discount', '120');
+
+  await phone.dispatch(
+    addLineItems({ estimateId: phone.estimate.id, items: [GROUT] }),
+  );
+
+  expect(await screen.findByLabelText('Total $10.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Discount')).toHaveDisplayValue('120.00');
+});
+
+test('a tax rate that takes the total past its limit is refused', async () => {
+  await renderEditor({ lineItems: [{ ...GROUT, unitPrice: 99000000 }] });
+
+  await typeInto('Tax rate', '8');
+
+  expect(
+    await screen.findByText(/can’t exceed \$99,999,999.99/),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Total $99,000,000.00')).toBeOnTheScreen();
+});
+
+test('a swiped line slides back when its deletion fails', async () => {
+  await renderEditor({ lineItems: [TILE] });
+  const line = await findLine('Tile');
+  jest
+    .spyOn(Replica.prototype, 'edit')
+    .mockRejectedValueOnce(new Error('database or disk is full'));
+
+  fireEvent(line, 'swipeableOpenStartDrag');
+  fireEvent(line, 'swipeableOpen');
+
+  // A row that is still open ignores presses.
+  await waitFor(() => {
+    fireEvent.press(line);
+    expect(screen.getByText('Edit item')).toBeOnTheScreen();
+  });
 });
 
 test('a screen reader moves a line', async () => {

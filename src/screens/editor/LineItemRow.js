@@ -29,6 +29,7 @@ export const LineItemRow = memo(function LineItemRow({ lineItemId }) {
   const navigation = useNavigation();
   const lineItem = useSelector(state => selectLineItem(state, lineItemId));
   const actions = useLineItemActions(lineItem);
+  const swipeable = useRef(null);
   const isSwiping = useRef(false);
 
   // The grid unmounts a deleted row one render after the store drops it.
@@ -44,13 +45,21 @@ export const LineItemRow = memo(function LineItemRow({ lineItemId }) {
     }
   }
 
+  async function removeSwipedLine() {
+    const isRemoved = await actions.remove();
+    if (!isRemoved) {
+      swipeable.current?.close();
+    }
+  }
+
   return (
     <Swipeable
+      ref={swipeable}
       renderRightActions={renderDeleteBackground}
       rightThreshold={DELETE_THRESHOLD}
       onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
       onSwipeableClose={() => (isSwiping.current = false)}
-      onSwipeableOpen={actions.remove}
+      onSwipeableOpen={removeSwipedLine}
     >
       <View style={[styles.row, aiUnsure && styles.unsure]}>
         <Sortable.Handle>

@@ -12,13 +12,21 @@ import { createPriceItems } from '../../store/priceItems';
 import { showErrorToast } from '../forms/showErrorToast';
 import { selectPriceLookup } from '../priceList/selectPriceLookup';
 
-const reportFailure = action => () => action().catch(showErrorToast);
+const reportFailure = action => async () => {
+  try {
+    await action();
+    return true;
+  } catch (error) {
+    showErrorToast(error);
+    return false;
+  }
+};
 
 /**
- * The one-tap actions on `lineItem`. Each reports its own failure in a toast.
+ * The one-tap actions on `lineItem`. Each resolves whether it succeeded, and reports a failure in a toast.
  *
  * @param {object} lineItem
- * @returns {Record<'confirm' | 'remove' | 'moveUp' | 'moveDown', () => Promise<void>>}
+ * @returns {Record<'confirm' | 'remove' | 'moveUp' | 'moveDown', () => Promise<boolean>>}
  */
 export function useLineItemActions(lineItem) {
   const { dispatch, getState } = useStore();
