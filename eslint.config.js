@@ -138,6 +138,7 @@ module.exports = [
   {
     files: [
       '*.mjs',
+      'benchmark/**',
       'dev/**',
       'e2e/**',
       'scripts/**',
@@ -157,12 +158,13 @@ module.exports = [
     ]),
   },
   {
-    files: ['dev/preview/**', 'e2e/**'],
+    files: ['benchmark/**', 'dev/preview/**', 'e2e/**'],
     languageOptions: declareGlobals([
       'Audio',
       'AudioContext',
       'CustomEvent',
       'MediaRecorder',
+      'MutationObserver',
       'OffscreenCanvas',
       'createImageBitmap',
       'localStorage',

@@ -35,10 +35,11 @@ async function waitForStartup(url, exit) {
 
 /**
  * Builds and starts the development server on a port, database and directory of its own, without
- * demo data. `stop` removes all three.
+ * demo data. `stop` removes all three; `restart` keeps them and replaces the process.
  *
  * @param {{logPath: string, port?: number}} options
- * @returns {Promise<{url: string, databaseUrl: string, stop: () => Promise<void>}>}
+ * @returns {Promise<{url: string, databaseUrl: string, getProcessId: () => number,
+ *   restart: () => Promise<void>, stop: () => Promise<void>}>}
  */
 export async function startIsolatedServer({ logPath, port }) {
   port ??= await findFreePort();
@@ -53,28 +54,43 @@ export async function startIsolatedServer({ logPath, port }) {
 
   mkdirSync(dirname(logPath), { recursive: true });
   const log = openSync(logPath, 'w');
-  // The server keeps its media and the fake processor's state under its working directory.
-  const server = spawn(executable, {
-    cwd: directory,
-    stdio: ['ignore', log, log],
-    env: {
-      ...process.env,
-      PORT: port,
-      PUBLIC_URL: url,
-      DATABASE_URL: databaseUrl,
-      DEMO_DATA: 'false',
-      // A developer's own settings must not send test data to real services.
-      ASSISTANT_URL: undefined,
-      S3_ENDPOINT: undefined,
-      SMTP_HOST: undefined,
-      TRANSCRIPTION_URL: undefined,
-    },
-  });
-  const exit = once(server, 'exit');
+  const env = {
+    ...process.env,
+    PORT: port,
+    PUBLIC_URL: url,
+    DATABASE_URL: databaseUrl,
+    DEMO_DATA: 'false',
+    // A developer's own settings must not send test data to real services.
+    ASSISTANT_URL: undefined,
+    S3_ENDPOINT: undefined,
+    SMTP_HOST: undefined,
+    TRANSCRIPTION_URL: undefined,
+  };
+  let server, exit;
 
-  async function stop() {
+  function startProcess() {
+    // The server keeps its media and the fake processor's state under its working directory.
+    server = spawn(executable, {
+      cwd: directory,
+      stdio: ['ignore', log, log],
+      env,
+    });
+    exit = once(server, 'exit');
+    return waitForStartup(url, exit);
+  }
+
+  async function stopProcess() {
     server.kill();
     await exit;
+  }
+
+  async function restart() {
+    await stopProcess();
+    await startProcess();
+  }
+
+  async function stop() {
+    await stopProcess();
     rmSync(directory, { recursive: true });
     await runCommand('psql', [
       '-c',
@@ -84,10 +100,10 @@ export async function startIsolatedServer({ logPath, port }) {
   }
 
   try {
-    await waitForStartup(url, exit);
+    await startProcess();
   } catch (cause) {
     await stop();
     throw new Error(`the server did not start: see ${logPath}`, { cause });
   }
-  return { url, databaseUrl, stop };
+  return { url, databaseUrl, getProcessId: () => server.pid, restart, stop };
 }

@@ -32,7 +32,7 @@ export class Business {
         ...fields,
       },
     });
-    return Object.assign(new Business(), {
+    return Object.assign(new this(), {
       request,
       inbox,
       owner,

@@ -15,10 +15,12 @@ import { readSettings } from '../../dev/runner/settings.mjs';
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
-async function startPreview() {
+/** Builds and serves the preview, or the entry point in the directory `root`. */
+export async function startPreview(root) {
   const outDir = mkdtempSync(join(tmpdir(), 'chalkline-preview-'));
   const config = {
     configFile: join(ROOT_DIRECTORY, 'vite.config.mjs'),
+    root,
     logLevel: 'warn',
     build: { outDir },
     preview: { host: '127.0.0.1', port: await findFreePort() },
@@ -34,7 +36,7 @@ async function startPreview() {
   };
 }
 
-async function assertPrerequisites() {
+export async function assertPrerequisites() {
   const messages = await listMissingPrerequisites(readSettings());
   if (!findExecutable('psql')) {
     messages.push("psql is not on PATH: install PostgreSQL's client.");
