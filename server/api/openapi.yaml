@@ -907,6 +907,9 @@ components:
           allOf: [{ $ref: '#/components/schemas/FeePayer' }]
         expectedClientCharge: { $ref: '#/components/schemas/Decimal' }
         expectedRemainingAmount: { $ref: '#/components/schemas/Decimal' }
+        expectedNetPayout:
+          description: The preview's `netPayout`. Catches a change of rates that leaves the charge the same.
+          allOf: [{ $ref: '#/components/schemas/Decimal' }]
 
     FeeBreakdown:
       type: object

@@ -35,6 +35,7 @@ func (u *User) BuildRequestBody(estimateID uuid.UUID, overrides ...JSON) JSON {
 	preview := Decode[api.PaymentPreview](u.PreviewPayment(estimateID, overrides...))
 	body := buildPreviewBody(estimateID, overrides)
 	body["id"], body["expectedClientCharge"], body["expectedRemainingAmount"] = uuid.New(), preview.ClientCharge, preview.RemainingAmount
+	body["expectedNetPayout"] = preview.NetPayout
 	return body
 }
 

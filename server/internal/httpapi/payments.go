@@ -69,6 +69,7 @@ func (s *Server) CreatePaymentRequest(
 		},
 		ExpectedClientCharge:    body.ExpectedClientCharge,
 		ExpectedRemainingAmount: body.ExpectedRemainingAmount,
+		ExpectedNetPayout:       body.ExpectedNetPayout,
 	})
 	if err != nil {
 		return nil, err

@@ -21,6 +21,8 @@ type RequestInput struct {
 	ID                      uuid.UUID
 	ExpectedClientCharge    decimal.Decimal
 	ExpectedRemainingAmount decimal.Decimal
+	// ExpectedNetPayout is not compared if it is nil.
+	ExpectedNetPayout *decimal.Decimal
 }
 
 // CreateRequest stores a request, and e-mails its link if the client has an address. The
@@ -90,6 +92,11 @@ func checkPreviewUnchanged(input RequestInput, preview *Preview) error {
 	}
 	if err := checkAmount("expectedClientCharge", input.ExpectedClientCharge, preview.ClientCharge); err != nil {
 		return err
+	}
+	if input.ExpectedNetPayout != nil {
+		if err := checkAmount("expectedNetPayout", *input.ExpectedNetPayout, preview.NetPayout); err != nil {
+			return err
+		}
 	}
 	return checkAmount("expectedRemainingAmount", input.ExpectedRemainingAmount, preview.RemainingAmount)
 }

@@ -6,11 +6,13 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"chalkline/server/dev/fakeprocessor"
 	"chalkline/server/dev/testkit"
+	"chalkline/server/internal/app"
 	"chalkline/server/internal/apperror"
 	"chalkline/server/internal/model"
 )
@@ -96,6 +98,15 @@ func TestPolicyChangeAfterPreviewRefusesRequest(t *testing.T) {
 	f.setFeePolicy(model.FeePayerContractor)
 
 	f.owner.Post("/payment-requests", body).RequireError(apperror.PreviewChanged)
+}
+
+func TestRateChangeAfterPreviewRefusesRequest(t *testing.T) {
+	kit, owner := testkit.StartBusiness(t)
+	estimate := owner.EnablePayouts().CreateAcceptedEstimate("1000")
+	body := owner.BuildRequestBody(estimate.ID)
+	kit.Restart(func(options *app.Options) { options.Config.FeeRates.CardFeeFixed = decimal.RequireFromString("0.31") })
+
+	owner.Post("/payment-requests", body).RequireError(apperror.PreviewChanged)
 }
 
 func TestPolicyChangeDoesNotAlterExistingRequest(t *testing.T) {

@@ -194,6 +194,21 @@ describe('sending', () => {
     ]);
   });
 
+  test('has the server check each previewed figure', async () => {
+    const { server } = await renderForm();
+
+    await pressSend();
+
+    await screen.findByText(/Request for \$1,000\.00 sent/);
+    expect(server.getRequestBodies('createPaymentRequest')).toMatchObject([
+      {
+        expectedClientCharge: 1000,
+        expectedNetPayout: 970.7,
+        expectedRemainingAmount: 1000,
+      },
+    ]);
+  });
+
   test('asks the owner before passing on an undisclosed fee', async () => {
     const { server } = await renderForm();
     await pressControl('radio', /My client/);

@@ -74,6 +74,7 @@ export function useSendRequest({
           ...input,
           id: requestId,
           expectedClientCharge: preview.clientCharge,
+          expectedNetPayout: preview.netPayout,
           expectedRemainingAmount: preview.remainingAmount,
         }),
       );
