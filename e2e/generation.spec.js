@@ -7,7 +7,7 @@ import {
   TEXT_CAPTURE,
   waitForEditor,
 } from './support/captureSteps';
-import { getLine } from './support/editorSteps';
+import { createRoom, getLine } from './support/editorSteps';
 import { openEstimate } from './support/estimateSteps';
 import { expect, test } from './support/fixtures';
 import { getButton, getHeading, pressInSheet } from './support/navigation';
@@ -124,6 +124,24 @@ test('Retry after invalid output writes the estimate', async ({
   await getButton(page, 'Retry').click();
 
   await expect(getLine(page, 'Install plank')).toBeVisible();
+});
+
+test('a price of 27.00 per sq yd makes a 180 sq ft room 20 sq yd and 540.00', async ({
+  page,
+  phone,
+  business,
+}) => {
+  await business.createPrices([
+    { name: 'Install plank', unit: 'sqyd', unitPrice: 27 },
+  ]);
+  const draft = await launchCapture({ page, phone, business });
+  await createRoom(business, draft, { name: 'Den', lengthFt: 15, widthFt: 12 });
+
+  await getButton(page, 'Generate estimate').click();
+
+  const line = getLine(page, 'Install plank');
+  await expect(line).toContainText('20 sq yd × $27.00');
+  await expect(line).toContainText('$540.00');
 });
 
 for (const [choice, expectedLineCount] of [
