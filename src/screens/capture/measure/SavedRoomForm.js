@@ -27,7 +27,7 @@ function ScanNotice({ room, outlineAreaSqft, onUseOutline }) {
         tone="assistant"
         icon="cube-scan"
         title="Scanned."
-        message="Name the room, and correct anything that your tape says is off."
+        message="Name the room, count its doors and windows, and correct anything that your tape says is off."
       />
     );
   }
