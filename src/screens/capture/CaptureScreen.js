@@ -13,6 +13,7 @@ import { EstimateActionsSheet } from '../estimateDetail/EstimateActionsSheet';
 import { EstimateGate } from '../estimateDetail/EstimateGate';
 import { useEstimateRecords } from '../estimateDetail/useEstimateRecords';
 import { GenerationOutcomeNotice } from '../generating/GenerationOutcomeNotice';
+import { GenerationRunningNotice } from '../generating/GenerationRunningNotice';
 import { SyncBanner } from '../syncStatus/SyncBanner';
 import { CaptureList } from './cards/CaptureList';
 import { CaptureTiles } from './CaptureTiles';
@@ -26,6 +27,7 @@ const DRAFT_TITLE = 'Capture the job';
 function DraftIntroduction({ estimateId, captures, sources }) {
   return (
     <>
+      <GenerationRunningNotice estimateId={estimateId} />
       <GenerationOutcomeNotice estimateId={estimateId} />
       <CaptureTiles sources={sources} />
       <SyncBanner />

@@ -8,6 +8,7 @@ import { calculateTotals } from '../../domain/totals';
 import { selectEstimate } from '../../store/estimates';
 import { selectLineItems } from '../../store/lineItems';
 import { EstimateActionsSheet } from '../estimateDetail/EstimateActionsSheet';
+import { GenerationRunningNotice } from '../generating/GenerationRunningNotice';
 import { SyncBanner } from '../syncStatus/SyncBanner';
 import { AdjustmentsCard } from './AdjustmentsCard';
 import { DraftGate } from './DraftGate';
@@ -59,6 +60,7 @@ function Editor({ estimateId }) {
       }
     >
       <SyncBanner />
+      <GenerationRunningNotice estimateId={estimateId} />
       <JobCard estimateId={estimateId} />
       <ScopeCard estimateId={estimateId} scopeText={estimate.scopeText} />
       <LineItemSection estimateId={estimateId} scrollRef={scrollRef} />

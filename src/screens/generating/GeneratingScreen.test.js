@@ -70,6 +70,15 @@ test('names the upload that it waits for, then opens the editor', async () => {
   expect(await findButton(/^Porcelain tile/)).toBeOnTheScreen();
 });
 
+test('warns against editing after Back', async () => {
+  const { releaseUpload } = await generateDuringUpload();
+
+  await pressButton('Back');
+
+  expect(await screen.findByText(/need to generate again/)).toBeOnTheScreen();
+  releaseUpload();
+});
+
 test('resumes after a restart that came before the uploads finished', async () => {
   const { phone } = await generateDuringUpload();
 
