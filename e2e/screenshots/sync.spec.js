@@ -75,6 +75,22 @@ test('failed changes', async ({ page, phone, business, captureScreen }) => {
   await captureScreen('sync-discard');
 });
 
+test('held deletion', async ({ page, phone, business, captureScreen }) => {
+  const draft = await launchEditor({ page, phone, business });
+  await phone.setOnline(false);
+  await getButton(page, 'More actions').click();
+  await pressInSheet(page, 'Delete');
+  await pressInSheet(page, 'Delete estimate');
+  await expect(page.getByText('Estimate deleted')).toBeVisible();
+  await business.updateRecord('estimate', draft.id, { title: 'Whole house' });
+
+  await phone.restartApp();
+  await phone.setOnline(true);
+  await getButton(page, /didn’t sync/).click();
+  await expect(getButton(page, 'Delete anyway')).toBeVisible();
+  await captureScreen('sync-held-deletion');
+});
+
 test('overwritten values', async ({ page, phone, business, captureScreen }) => {
   const client = await launchOfflineClientForm({ page, phone, business });
   await getField(page, 'Phone').fill('(503) 555-0111');

@@ -4,6 +4,7 @@ import { LiveUpdates } from './LiveUpdates';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
 import { RetryingTask } from './RetryingTask';
+import { isWaitingDeletion } from './staleDeletions';
 import { listReadyUploads, uploadFiles } from './uploads';
 
 /** Edits made within this time share a push. */
@@ -127,19 +128,27 @@ export class SyncEngine {
         await this.verifyMembership();
         this.isMembershipVerified = true;
       }
+      // A deletion is held back if this pull shows that it would erase someone else's work.
+      if (replica.view.changes.some(isWaitingDeletion)) {
+        await this.pullRecords();
+      }
       this.assertOnline();
       await pushChanges(replica, api);
-      this.assertOnline();
-      await pullChanges(replica, api, progress => {
-        onStatus({ progress, errorCode: null });
-        this.assertOnline();
-      });
+      await this.pullRecords();
       onStatus({ errorCode: null, isFirstSyncDone: true });
     } catch (error) {
       this.isMembershipVerified = false;
       onStatus({ errorCode: error.code ?? 'internal_error' });
       throw error;
     }
+  }
+
+  async pullRecords() {
+    this.assertOnline();
+    await pullChanges(this.replica, this.api, progress => {
+      this.onStatus({ progress, errorCode: null });
+      this.assertOnline();
+    });
   }
 
   async synchronizeFiles() {

@@ -21,6 +21,7 @@
 import { createId } from './createId';
 
 export const isUpload = ({ operation }) => operation === 'upload';
+export const isDeletion = ({ operation }) => operation === 'delete';
 export const isFailed = ({ state }) => state === 'failed';
 export const isWaiting = ({ state }) => state === 'queued' || state === 'sent';
 export const isPushable = change => isWaiting(change) && !isUpload(change);

@@ -8,7 +8,11 @@ import {
   selectEstimate,
   updateEstimate,
 } from '../store/estimates';
-import { selectLineItems, updateLineItem } from '../store/lineItems';
+import {
+  deleteLineItem,
+  selectLineItems,
+  updateLineItem,
+} from '../store/lineItems';
 import {
   saveFailedChangesAsNew,
   selectFailures,
@@ -138,6 +142,28 @@ test('the new draft keeps the photos and rooms that never reached the server', a
   expect(await phone.server.files.get(photo.id).text()).toBe('photo');
   expect(records.list('roomScan', filter)).toMatchObject([{ name: 'Den' }]);
 });
+
+test.each([
+  ['sent', (records, id) => records.update('estimate', id, { status: 'sent' })],
+  ['deleted', (records, id) => records.remove('estimate', id)],
+])(
+  'the new draft of an estimate that was %s omits a removed line',
+  async (_, changeOnServer) => {
+    const { records, phone, id, changeQuantity } = await startWithDraft();
+    await changeQuantity();
+    await phone.dispatch(
+      deleteLineItem(phone.select(selectLineItems, id)[1].id),
+    );
+    changeOnServer(records, id);
+    await reconnect(phone);
+
+    const estimateId = await saveAsNew(phone);
+
+    expect(records.list('lineItem', { estimateId })).toMatchObject([
+      { qty: 3 },
+    ]);
+  },
+);
 
 test('a new estimate for a deleted client is saved with the client', async () => {
   const { records, phone, clientId } = await startWithDraft();

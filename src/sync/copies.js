@@ -1,6 +1,6 @@
 // Edits that create copies of records, under new ids.
 import { getDefaultValidUntil, hasDatePassed } from '../domain/dates';
-import { isUpload } from './changes';
+import { isDeletion, isUpload } from './changes';
 import { createId } from './createId';
 
 /** @returns {import('./edits').Edit} */
@@ -18,6 +18,7 @@ export function listLocalChildren(view, entity, estimateId) {
   return view
     .listChildIds(entity, estimateId)
     .filter(id => !view.isDeleted(entity, id) || view.getChanges(id).length > 0)
+    .filter(id => !view.getChanges(id).some(isDeletion))
     .map(id => view.getLocalVersion(entity, id))
     .filter(Boolean);
 }

@@ -14,6 +14,7 @@ import { isFailed } from './changes';
 import { createId } from './createId';
 import { enqueueChange } from './enqueue';
 import { filterFields, pickChangedFields, pickWritableFields } from './fields';
+import { withdrawFailedDeletions } from './staleDeletions';
 
 function describeUpdate(view, { entity, id, fields, original }, record) {
   const changedFields = pickChangedFields(
@@ -85,6 +86,8 @@ export function applyEdits(initialView, edits) {
       change.operation === 'update' && Object.keys(change.fields).length === 0;
     return isEmpty
       ? view
-      : view.withChanges(enqueueChange(view.changes, change));
+      : view.withChanges(
+          enqueueChange(withdrawFailedDeletions(view, change), change),
+        );
   }, initialView).changes;
 }

@@ -1,6 +1,7 @@
 import { MARK_ALL_DELETED } from '../database/records';
-import { isUpload } from './changes';
+import { isDeletion, isFailed, isUpload } from './changes';
 import { ENTITIES } from './entities';
+import { failStaleDeletions } from './staleDeletions';
 
 const COLLECTION_ENTITIES = ENTITIES.filter(entity => entity !== 'business');
 
@@ -20,6 +21,9 @@ function listPulledRecords(page) {
 
 /** Whether the pulled records now include the effect of `change`. */
 function isConfirmed(view, change, cursor) {
+  if (isDeletion(change) && isFailed(change)) {
+    return view.isDeleted(change.entity, change.id);
+  }
   if (change.state !== 'applied') {
     return false;
   }
@@ -66,17 +70,21 @@ function removeConfirmedChanges(view, cursor) {
   return {
     changes: view.changes.filter(change => !confirmedSet.has(change)),
     storedRecords,
+    // The child of a deleted estimate gets no tombstone of its own.
+    deletions: confirmedChanges.filter(isDeletion),
   };
 }
 
 function savePage(replica, page) {
-  return replica.commit(() => {
+  return replica.commit(view => {
     const { cursor, isFirstSyncDone } = replica.checkpoint;
     if (page.cursor === cursor && isFirstSyncDone) {
       return {};
     }
+    const storedRecords = listPulledRecords(page);
     return {
-      storedRecords: listPulledRecords(page),
+      changes: failStaleDeletions(view, storedRecords),
+      storedRecords,
       deletions: page.deletions,
       checkpoint: {
         cursor: page.cursor,

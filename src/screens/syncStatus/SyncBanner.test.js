@@ -3,7 +3,12 @@ import { MemoryApi } from '../../../dev/memoryApi/MemoryApi';
 import { Refusal } from '../../../dev/memoryApi/Refusal';
 import { renderApp } from '../../../dev/testKit/renderApp';
 import { pressButton } from '../../../dev/testKit/userActions';
-import { createClient, selectClients, updateClient } from '../../store/clients';
+import {
+  createClient,
+  deleteClient,
+  selectClients,
+  updateClient,
+} from '../../store/clients';
 import { updateEstimate } from '../../store/estimates';
 
 async function renderRejectedClient() {
@@ -26,6 +31,18 @@ async function renderOverwrittenPhoneNumber() {
   await phone.setOnline(true);
   await pressButton(/You replaced 1 edit/);
   return () => server.records.get('client', id).phone;
+}
+
+async function renderHeldDeletion() {
+  const server = new MemoryApi();
+  const { id } = server.records.create('client', { name: 'Tom Becker' });
+  const phone = await renderApp({ server });
+  await phone.setOnline(false);
+  await phone.dispatch(deleteClient(id));
+  server.records.update('client', id, { notes: 'Gate code 12' });
+  await phone.setOnline(true);
+  await pressButton(/1 change didn’t sync/);
+  return phone;
 }
 
 test('counts the changes that wait while offline', async () => {
@@ -102,4 +119,23 @@ test('edits to an estimate that was sent meanwhile open as a new draft', async (
       { scopeText: 'Trim', total: 100 },
     ]),
   );
+});
+
+test('Keep it keeps a client that a teammate edited before its deletion', async () => {
+  const phone = await renderHeldDeletion();
+
+  await pressButton('Keep it');
+
+  await waitFor(() => expect(screen.queryByText(/didn’t sync/)).toBeNull());
+  expect(phone.select(selectClients)).toMatchObject([
+    { notes: 'Gate code 12' },
+  ]);
+});
+
+test('Delete anyway deletes a client that a teammate edited', async () => {
+  const { server } = await renderHeldDeletion();
+
+  await pressButton('Delete anyway');
+
+  await waitFor(() => expect(server.records.list('client')).toEqual([]));
 });

@@ -10,6 +10,7 @@ import {
   selectOverwrites,
 } from '../../store/syncStatus';
 import { useAsyncAction } from '../../store/useAsyncAction';
+import { DeletionCard, isFailedDeletion } from './DeletionCard';
 import { FailureCard } from './FailureCard';
 import { OverwriteCard } from './OverwriteCard';
 
@@ -47,13 +48,17 @@ export function SyncSheet({ isVisible, onClose }) {
           : 'Someone changed the same thing before your edit arrived.'
       }
     >
-      {failures.map(failure => (
-        <FailureCard
-          key={failure.id}
-          failure={failure}
-          onSavedAsNew={id => handleSavedAsNew(failure, id)}
-        />
-      ))}
+      {failures.map(failure =>
+        isFailedDeletion(failure) ? (
+          <DeletionCard key={failure.id} failure={failure} />
+        ) : (
+          <FailureCard
+            key={failure.id}
+            failure={failure}
+            onSavedAsNew={id => handleSavedAsNew(failure, id)}
+          />
+        ),
+      )}
       {hasBothKinds ? <SectionHeading title="Edits you replaced" /> : null}
       {overwrites.map(overwrite => (
         <OverwriteCard key={overwrite.sequence} overwrite={overwrite} />

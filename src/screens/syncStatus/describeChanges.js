@@ -97,12 +97,7 @@ export function formatFieldValue(field, value, state) {
 }
 
 export function describeFailure({ reason, changes }) {
-  if (reason !== 'rejected') {
-    return CONFLICT_MESSAGES[reason];
-  }
-  const [{ operation, error }] = changes;
-  const prefix = operation === 'delete' ? 'Couldn’t delete it. ' : '';
-  return prefix + describeError(error);
+  return CONFLICT_MESSAGES[reason] ?? describeError(changes[0].error);
 }
 
 export function describeDiscard({ changes }) {
