@@ -8,6 +8,7 @@ import { selectBusiness } from '../../store/business';
 import { describeError } from '../../store/errors';
 import { deleteAccount, selectIsOwner } from '../../store/session';
 import { useOfflineReason } from '../../store/useOfflineReason';
+import { UnsentChangesNotice } from './UnsentChangesNotice';
 
 function describeConsequence(business, isOwner) {
   if (!business) {
@@ -63,7 +64,7 @@ export function DeleteAccountSheet({ isVisible, onClose }) {
       error={deletion.error && describeError(deletion.error)}
       onConfirm={deletion.run}
     >
-      {isOwner && (
+      {isOwner ? (
         <TextField
           label={`Type “${business.name}” to confirm`}
           value={typedName}
@@ -72,6 +73,8 @@ export function DeleteAccountSheet({ isVisible, onClose }) {
           autoComplete="off"
           autoCorrect={false}
         />
+      ) : (
+        <UnsentChangesNotice actionName="Deleting your account" />
       )}
     </ConfirmSheet>
   );

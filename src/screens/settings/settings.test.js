@@ -74,6 +74,18 @@ describe('a team member', () => {
     expect(screen.queryByRole('button', { name })).toBeNull();
   });
 
+  test('is warned that deleting their account erases unsent changes', async () => {
+    const phone = await renderAsMember('Settings');
+    await phone.setOnline(false);
+    await phone.dispatch(createClient({ name: 'Tom', phone: '555-0100' }));
+
+    await pressButton('Delete account');
+
+    expect(
+      await screen.findByText('1 change is only on this phone.'),
+    ).toBeOnTheScreen();
+  });
+
   test('deletes their account without typing the business’s name', async () => {
     await renderAsMember('Settings');
 
