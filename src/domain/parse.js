@@ -91,9 +91,22 @@ export function parseQuantity(text) {
   return parseDecimalOrFraction(normalizeText(text), '12.5');
 }
 
+/** A value copied from a phone's contacts is wrapped in invisible direction marks. */
+function removeFormatCharacters(text) {
+  return text.replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, '');
+}
+
 /** @param {string} text @returns {string} The address, trimmed and in lower case. */
 export function normalizeEmail(text) {
-  return text.trim().toLowerCase();
+  return removeFormatCharacters(text).trim().toLowerCase();
+}
+
+/** @param {string} text @returns {string} The number, trimmed, with ASCII spaces and hyphens. */
+export function normalizePhone(text) {
+  return removeFormatCharacters(text)
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 /** @param {string | null | undefined} text @returns {string | null} The trimmed text, or null if blank. */

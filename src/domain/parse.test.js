@@ -1,5 +1,6 @@
 import {
   normalizeEmail,
+  normalizePhone,
   parseAmount,
   parsePercentage,
   parseQuantity,
@@ -62,5 +63,11 @@ test.each([
 test('an e-mail address ignores letter case and outer spaces', () => {
   expect(normalizeEmail(' Sam@AlderFloor.example ')).toBe(
     'sam@alderfloor.example',
+  );
+});
+
+test('a phone number copied from the contacts equals the typed one', () => {
+  expect(normalizePhone('\u202d+1\u00a0(555)\u00a0010\u20110142\u202c')).toBe(
+    '+1 (555) 010-0142',
   );
 });

@@ -8,7 +8,13 @@ import {
   formatPercentage,
 } from './format';
 import LIMITS from './limits.gen.json';
-import { parseAmount, parsePercentage, parseQuantity } from './parse';
+import {
+  normalizeEmail,
+  normalizePhone,
+  parseAmount,
+  parsePercentage,
+  parseQuantity,
+} from './parse';
 
 export { LIMITS };
 
@@ -21,9 +27,12 @@ export { LIMITS };
  * @typedef {{validate: (text: string, formValues?: object) => true | string}} Rules
  */
 
-const EMAIL_PATTERN =
-  /^[^\s@,;:<>()"]+@([^\s@,;:<>()".]+\.)+[^\s@,;:<>()".]{2,}$/;
-const PHONE_PATTERN = /^\+?([\d\s().\-–]+)(?:(?:x|ext\.?)\s*\d+)?$/i;
+// A dot stands only between two atoms, as the server requires.
+const EMAIL_ATOM = /[^\s@,;:<>()[\]\\".]/.source;
+const EMAIL_PATTERN = new RegExp(
+  `^${EMAIL_ATOM}+(\\.${EMAIL_ATOM}+)*@(${EMAIL_ATOM}+\\.)+${EMAIL_ATOM}{2,}$`,
+);
+const PHONE_PATTERN = /^\+?([\d\s().\-/]+)(?:(?:x|ext\.?)\s*\d+)?$/i;
 const MIN_PHONE_DIGIT_COUNT = 7;
 const MAX_PHONE_DIGIT_COUNT = 15;
 
@@ -50,13 +59,13 @@ function getLengthError(text, { maxLength }) {
 }
 
 function getEmailError(text) {
-  return EMAIL_PATTERN.test(text)
+  return EMAIL_PATTERN.test(normalizeEmail(text))
     ? undefined
     : 'Enter an e-mail address like name@example.com.';
 }
 
 function getPhoneError(text) {
-  const match = text.match(PHONE_PATTERN);
+  const match = normalizePhone(text).match(PHONE_PATTERN);
   if (!match) {
     return 'Use digits only, like (555) 010-0142.';
   }

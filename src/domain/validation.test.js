@@ -39,19 +39,26 @@ test.each([' Dana@Example.com ', 'o’neil+jobs@mail.example.co.uk'])(
   },
 );
 
-test.each(['dana', 'dana@example', 'dana@example..com', 'a@b.com, c@d.com'])(
-  '%j is not a valid e-mail address',
-  text => {
-    expect(createEmailRules().validate(text)).toMatch(/name@example.com/);
-  },
-);
+test.each([
+  'dana',
+  'dana@example',
+  'dana@example..com',
+  'dana.@example.com',
+  'dana..w@example.com',
+  'a@b.com, c@d.com',
+])('%j is not a valid e-mail address', text => {
+  expect(createEmailRules().validate(text)).toMatch(/name@example.com/);
+});
 
-test.each(['(555) 010-0142', '+1 555.010.0142', '555-010-0142 ext. 12'])(
-  '%j is a valid phone number',
-  text => {
-    expect(createPhoneRules().validate(text)).toBe(true);
-  },
-);
+test.each([
+  '(555) 010-0142',
+  '+1 555.010.0142',
+  '555-010-0142 ext. 12',
+  '555/010-0142',
+  '\u202d+1\u00a0(555)\u00a0010\u20110142\u202c',
+])('%j is a valid phone number', text => {
+  expect(createPhoneRules().validate(text)).toBe(true);
+});
 
 test.each([
   ['555-01', /missing some digits/],

@@ -5,7 +5,11 @@ import {
 } from '../../components/fieldProps';
 import { FormField } from '../../components/FormField';
 import { Column } from '../../components/Stack';
-import { normalizeEmail, normalizeOptionalText } from '../../domain/parse';
+import {
+  normalizeEmail,
+  normalizeOptionalText,
+  normalizePhone,
+} from '../../domain/parse';
 import {
   createEmailRules,
   createPhoneRules,
@@ -46,7 +50,7 @@ export function getClientFormValues(client) {
 export function parseClientFormValues(values) {
   return {
     name: values.name.trim(),
-    phone: normalizeOptionalText(values.phone),
+    phone: normalizePhone(values.phone) || null,
     email: normalizeEmail(values.email) || null,
     jobAddress: normalizeOptionalText(values.jobAddress),
     notes: normalizeOptionalText(values.notes),

@@ -6,7 +6,11 @@ import {
 import { FormField } from '../../components/FormField';
 import { Column, Row } from '../../components/Stack';
 import { TextField } from '../../components/TextField';
-import { normalizeOptionalText, parsePercentage } from '../../domain/parse';
+import {
+  normalizeOptionalText,
+  normalizePhone,
+  parsePercentage,
+} from '../../domain/parse';
 import {
   createPercentageRules,
   createPhoneRules,
@@ -42,7 +46,7 @@ export function getBusinessFormValues(business) {
 export function parseBusinessFormValues(values) {
   return {
     name: values.name.trim(),
-    phone: values.phone.trim(),
+    phone: normalizePhone(values.phone),
     licenseNo: normalizeOptionalText(values.licenseNo),
     taxRatePct: parsePercentage(values.taxRatePct.trim() || '0').value,
     termsText: values.termsText.trim(),
