@@ -24,6 +24,7 @@ func TestAnInvalidFieldIsRefusedWithItsRule(t *testing.T) {
 	idsByEntity := map[model.Entity]uuid.UUID{
 		model.EntityBusiness: owner.BusinessID, model.EntityClient: draft.ClientID,
 		model.EntityEstimate: draft.ID, model.EntityLineItem: line.ID,
+		model.EntityCapture: owner.CreateCapture(draft.ID, model.CaptureText, nil),
 	}
 
 	for _, test := range []struct {
@@ -34,15 +35,21 @@ func TestAnInvalidFieldIsRefusedWithItsRule(t *testing.T) {
 	}{
 		{model.EntityBusiness, "taxRatePct", 25.001, apperror.RuleTooLarge},
 		{model.EntityBusiness, "timeZone", "Mars/Olympus", apperror.RuleInvalid},
+		{model.EntityBusiness, "termsText", strings.Repeat("a", 20001), apperror.RuleTooLong},
 		{model.EntityClient, "name", "   ", apperror.RuleRequired},
 		{model.EntityClient, "name", nil, apperror.RuleRequired},
 		{model.EntityClient, "name", strings.Repeat("王", 201), apperror.RuleTooLong},
 		{model.EntityClient, "notes", "a\x00b", apperror.RuleInvalid},
+		{model.EntityClient, "notes", strings.Repeat("a", 20001), apperror.RuleTooLong},
 		{model.EntityClient, "email", "dana@", apperror.RuleInvalid},
 		{model.EntityEstimate, "clientId", "7", apperror.RuleInvalid},
+		{model.EntityEstimate, "title", strings.Repeat("a", 201), apperror.RuleTooLong},
+		{model.EntityEstimate, "scopeText", strings.Repeat("a", 20001), apperror.RuleTooLong},
 		{model.EntityEstimate, "validUntil", "2027-02-30", apperror.RuleInvalid},
 		{model.EntityEstimate, "validUntil", "0000-01-01", apperror.RuleInvalid},
 		{model.EntityEstimate, "nextFollowUpAt", "9999-12-31T23:00:00-10:00", apperror.RuleInvalid},
+		{model.EntityCapture, "text", strings.Repeat("a", 20001), apperror.RuleTooLong},
+		{model.EntityLineItem, "description", strings.Repeat("a", 6001), apperror.RuleTooLong},
 		{model.EntityLineItem, "qty", 0, apperror.RuleTooSmall},
 		{model.EntityLineItem, "qty", 1e300, apperror.RuleTooLarge},
 		{model.EntityLineItem, "qty", "12", apperror.RuleInvalid},
