@@ -56,7 +56,7 @@ describe('payments', () => {
       paidAt: '2027-01-10T17:12:00Z',
     });
 
-    await pressButton(/Full total/);
+    await pressButton(/you paid the \$29\.30 fee/);
 
     expect(
       await screen.findByLabelText('Cost to you $29.30'),
@@ -72,6 +72,23 @@ describe('payments', () => {
 
     const [{ linkUrl }] = server.records.list('paymentRequest');
     expect(controls.getActivity('copyText')).toMatchObject([{ text: linkUrl }]);
+  });
+
+  test('a payment that arrives replaces the question whether to cancel', async () => {
+    const { server } = await renderWithRequest({});
+    await pressButton(/Full total/);
+    await pressButton('Cancel request');
+    await screen.findByText('Cancel this request?');
+
+    const [{ id }] = server.records.list('paymentRequest');
+    server.records.update('paymentRequest', id, {
+      status: 'paid',
+      paidMethod: 'credit_card',
+      paidAt: '2027-01-10T17:12:00Z',
+    });
+
+    expect(await screen.findByText(/^Paid by credit card/)).toBeOnTheScreen();
+    expect(screen.queryByText('Cancel this request?')).toBeNull();
   });
 
   test('shows why a cancellation was refused', async () => {

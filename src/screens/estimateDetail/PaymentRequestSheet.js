@@ -82,7 +82,11 @@ export function PaymentRequestSheet({
 }) {
   const dispatch = useDispatch();
   const offlineReason = useOfflineReason();
-  const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
+  const [cancelTargetId, setCancelTargetId] = useState(null);
+  // If the client pays meanwhile, the confirmation gives way to the payment's figures.
+  const isConfirmingCancel =
+    cancelTargetId === request.id &&
+    ['requested', 'canceled'].includes(request.status);
 
   const cancellation = useAsyncAction(async () => {
     await dispatch(cancelPaymentRequest(request.id));
@@ -90,9 +94,13 @@ export function PaymentRequestSheet({
     showToast({ message: 'Request canceled' });
   });
 
-  function closeConfirmation() {
+  function openConfirmation() {
     cancellation.clearError();
-    setIsConfirmingCancel(false);
+    setCancelTargetId(request.id);
+  }
+
+  function closeConfirmation() {
+    setCancelTargetId(null);
     onClose();
   }
 
@@ -104,7 +112,7 @@ export function PaymentRequestSheet({
           title="Cancel request"
           variant="dangerText"
           disabledReason={offlineReason}
-          onPress={() => setIsConfirmingCancel(true)}
+          onPress={openConfirmation}
         />
       </>
     ) : (

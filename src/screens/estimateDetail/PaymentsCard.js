@@ -41,6 +41,8 @@ function describeRequest(request) {
       return request.failureReason ?? 'The payment didn’t go through';
     case 'canceled':
       return 'Nothing was charged';
+    case 'refunded':
+      return `Refunded; you paid the ${formatMoney(request.feeAmount)} fee`;
     default:
       if (request.refundedAmount > 0) {
         return `${formatMoney(request.refundedAmount)} refunded`;
