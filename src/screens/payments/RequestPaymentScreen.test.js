@@ -252,6 +252,19 @@ describe('sending', () => {
     expect(listRequests(server)).toEqual([]);
   });
 
+  test('stays on the screen until the server answers', async () => {
+    const { server } = await renderForm();
+    const release = server.holdNext('createPaymentRequest');
+    await pressSend();
+
+    await pressButton('Back');
+    release();
+
+    expect(
+      await screen.findByText(/Request for \$1,000\.00 sent/),
+    ).toBeOnTheScreen();
+  });
+
   test('opens a prefilled text for a client with only a phone', async () => {
     const phone = '(503) 555-0187';
     const { server, controls } = await renderForm({

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { runAfterSheetCloses } from '../../components/sheetTransition';
@@ -67,7 +67,7 @@ export function useSendRequest({
     }
   }, [isSent]);
 
-  return useAsyncAction(async (input, preview) => {
+  const sending = useAsyncAction(async (input, preview) => {
     try {
       await dispatch(
         createPaymentRequest({
@@ -85,4 +85,11 @@ export function useSendRequest({
       throw error;
     }
   });
+
+  // Leaving now would hide a refusal, and a client with only a phone would get no text.
+  usePreventRemove(sending.isPending && !isSent, () =>
+    showToast({ tone: 'neutral', message: 'Still sending your request…' }),
+  );
+
+  return sending;
 }
