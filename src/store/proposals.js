@@ -1,3 +1,6 @@
+import { isRejection } from '../api/CodedError';
+import { selectEstimate } from './estimates';
+import { synchronize } from './syncStatus';
 import { changeOnServer } from './thunkHelpers';
 import {
   synchronizeEstimate,
@@ -10,21 +13,40 @@ import {
  */
 export const prepareProposal = synchronizeEstimate;
 
+/** Resolves the estimate if a pull shows that it has been sent. */
+const findSentEstimate = estimateId => async (dispatch, getState) => {
+  await Promise.allSettled([dispatch(synchronize())]);
+  const estimate = selectEstimate(getState(), estimateId);
+  return estimate?.status === 'draft' ? undefined : estimate;
+};
+
 /**
- * Resolves the sent estimate. Rejects with `proposal_outdated` if the records changed after `cursor`.
+ * Resolves the sent estimate, also if only the response was lost. Rejects with `proposal_outdated`
+ * if the records changed after `cursor`.
  *
  * @param {{estimateId: string, deliveryChannel: 'email' | 'sms', cursor: number, pdfUri: string}} input
  */
-export const sendEstimate = ({ estimateId, deliveryChannel, cursor, pdfUri }) =>
-  changeOnServer(
-    api =>
-      api.sendEstimate(estimateId, {
-        deliveryChannel,
-        cursor,
-        pdf: { uri: pdfUri, mimeType: 'application/pdf' },
-      }),
-    'estimate',
-  );
+export const sendEstimate =
+  ({ estimateId, deliveryChannel, cursor, pdfUri }) =>
+  async dispatch => {
+    const body = {
+      deliveryChannel,
+      cursor,
+      pdf: { uri: pdfUri, mimeType: 'application/pdf' },
+    };
+    try {
+      return await dispatch(
+        changeOnServer(api => api.sendEstimate(estimateId, body), 'estimate'),
+      );
+    } catch (error) {
+      const estimate =
+        !isRejection(error) && (await dispatch(findSentEstimate(estimateId)));
+      if (!estimate) {
+        throw error;
+      }
+      return estimate;
+    }
+  };
 
 /** @param {{estimateId: string, deliveryChannel: 'email' | 'sms'}} input */
 export const resendEstimate =

@@ -39,6 +39,19 @@ test('sending by text opens the composer with the link', async () => {
   );
 });
 
+test('sending by text opens the composer even if the response is lost', async () => {
+  const { server, controls } = await renderPreview({
+    client: { phone: '(503) 555-0187' },
+  });
+  server.dropNextResponse('sendEstimate');
+
+  await sendBy(/Send by text/);
+
+  await waitFor(() =>
+    expect(controls.getActivity('composeSms')).toHaveLength(1),
+  );
+});
+
 test('Send asks for the notification permission, and proceeds without it', async () => {
   const { controls } = await renderPreview();
   controls.setPermission('notifications', 'denied');
