@@ -23,6 +23,6 @@ export async function startPhone() {
       import('./mountApp'),
       loadFonts(),
     ]);
-    mountApp(device);
+    mountApp(device, controls);
   }
 }

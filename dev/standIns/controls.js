@@ -8,6 +8,7 @@ export function createControls(simulator) {
     setForeground: isForeground => updateState({ isForeground }),
     setDepthSensor: hasDepthSensor => updateState({ hasDepthSensor }),
     setMicrophoneUse: usesMicrophone => updateState({ usesMicrophone }),
+    setFontScale: fontScale => updateState({ fontScale }),
 
     /** Takes a name and `granted`, `denied` or `undetermined`, which a request turns into `granted`. */
     setPermission: simulator.setPermission,

@@ -8,6 +8,7 @@ const INITIAL_STATE = {
   isForeground: true,
   hasDepthSensor: true,
   usesMicrophone: false,
+  fontScale: 1,
   permissions: {
     camera: 'undetermined',
     microphone: 'undetermined',

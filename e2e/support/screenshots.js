@@ -1,4 +1,3 @@
-import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { AxeBuilder } from '@axe-core/playwright';
@@ -7,7 +6,7 @@ import { expect } from '@playwright/test';
 import { BUILD_DIRECTORY } from './baseConfig';
 
 const OUTPUT_DIRECTORY = join(BUILD_DIRECTORY, 'screenshots');
-const MAX_FRAME_COUNT = 4;
+const STABLE_FRAME_COUNT = 10;
 const MAX_HEIGHT = 4000;
 const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 const NO_INSETS = { top: 0, bottom: 0 };
@@ -15,42 +14,58 @@ const SMALL_PHONE = {
   viewport: { width: 320, height: 568 },
   insets: { top: 20, bottom: 0 },
 };
-const LARGE_PHONE = {
+const STANDARD_PHONE = {
   viewport: { width: 390, height: 844 },
   insets: { top: 47, bottom: 34 },
 };
+const LARGE_PHONE = {
+  viewport: { width: 430, height: 932 },
+  insets: { top: 59, bottom: 34 },
+};
+// A phone draws no focus ring, and the preview's notices are not part of the app.
+const APP_CAPTURE_STYLE =
+  '.activity-notice { display: none } :focus-visible { outline: none !important }';
 
 const isAppPage = page => page.url().includes('/app/');
 
-// Waits for two identical frames. A spinner never gives them, so the number of tries is limited.
-async function saveStillFrame(page, fileName) {
-  const takeFrame = () =>
-    page.screenshot(
-      isAppPage(page)
-        ? { style: '.activity-notice { display: none }' }
-        : { fullPage: true },
-    );
-  let previousFrame;
-  let frame = await takeFrame();
-  for (
-    let count = 1;
-    count < MAX_FRAME_COUNT && !previousFrame?.equals(frame);
-    count++
-  ) {
-    previousFrame = frame;
-    frame = await takeFrame();
+// Runs in the page. Resolves once sheets, drawers and screens have stopped sliding.
+async function waitForStableLayout(stableFrameCount) {
+  const readPositions = () =>
+    [...document.querySelectorAll('h1, h2, [role=heading], button')]
+      .map(element => element.getBoundingClientRect())
+      .map(({ x, y }) => `${Math.round(x)},${Math.round(y)}`)
+      .join(' ');
+  let previousPositions;
+  let frameCount = 0;
+  while (frameCount < stableFrameCount) {
+    await new Promise(resolve => window.requestAnimationFrame(resolve));
+    const positions = readPositions();
+    frameCount = positions === previousPositions ? frameCount + 1 : 0;
+    previousPositions = positions;
   }
-  await writeFile(join(OUTPUT_DIRECTORY, `${fileName}.png`), frame);
+}
+
+async function saveStillFrame(page, fileName) {
+  await page.evaluate(waitForStableLayout, STABLE_FRAME_COUNT);
+  await page.screenshot({
+    path: join(OUTPUT_DIRECTORY, `${fileName}.png`),
+    // A client page's content security policy refuses injected styles.
+    style: isAppPage(page) ? APP_CAPTURE_STYLE : undefined,
+  });
 }
 
 function measureScrollOverflow() {
-  const overflows = [...document.querySelectorAll('div')]
+  const scrollViews = [...document.querySelectorAll('div')]
     .filter(element => window.getComputedStyle(element).overflowY === 'auto')
-    .filter(element => !element.closest('[aria-hidden=true]'))
-    .map(element => element.scrollHeight - element.clientHeight);
-  return Math.max(0, ...overflows);
+    .filter(element => !element.closest('[aria-hidden=true]'));
+  return Math.max(
+    ...[document.documentElement, ...scrollViews].map(
+      element => element.scrollHeight - element.clientHeight,
+    ),
+  );
 }
 
+// Enlarges the viewport, because `fullPage` leaves sheets and pinned bars in the middle of the page.
 async function saveScrolledContent(page, name) {
   const overflow = await page.evaluate(measureScrollOverflow);
   if (overflow > 0) {
@@ -60,7 +75,20 @@ async function saveScrolledContent(page, name) {
       height: Math.min(height + overflow, MAX_HEIGHT),
     });
     await saveStillFrame(page, `${name}-full`);
+    await page.setViewportSize({ width, height });
   }
+}
+
+async function saveLargeText(page, name) {
+  const setFontScale = fontScale =>
+    page.evaluate(
+      scale => window.phone.controls.setFontScale(scale),
+      fontScale,
+    );
+  await setFontScale(2);
+  await saveStillFrame(page, `${name}-large-text`);
+  await saveScrolledContent(page, `${name}-large-text`);
+  await setFontScale(1);
 }
 
 async function checkAccessibility(page, label) {
@@ -83,33 +111,35 @@ async function checkAccessibility(page, label) {
 }
 
 /**
- * Writes `build/screenshots/<name>-<light|dark>-<320|390>.png` with a phone's safe areas, and
- * `<name>-full.png` when the screen scrolls, or `<name>-desktop.png` for a web page.
+ * Writes `build/screenshots/<name>-<light|dark>-<320|390>.png` and `<name>-light-430.png` with a
+ * phone's safe areas. The app also gets `<name>-large-text.png` at 200%, and a web page
+ * `<name>-desktop.png`. Content that scrolls gets a `-full.png` copy.
  * A serious axe violation fails the test.
  */
 export async function captureScreen(page, name) {
-  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   const initialViewport = page.viewportSize();
   const session = await page.context().newCDPSession(page);
-  const setInsets = insets =>
-    session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
-  for (const phone of [SMALL_PHONE, LARGE_PHONE]) {
-    await page.setViewportSize(phone.viewport);
-    await setInsets(isAppPage(page) ? phone.insets : NO_INSETS);
-    for (const colorScheme of ['dark', 'light']) {
-      await page.emulateMedia({ colorScheme });
-      await saveStillFrame(
-        page,
-        `${name}-${colorScheme}-${phone.viewport.width}`,
-      );
-      if (phone === LARGE_PHONE) {
-        await checkAccessibility(page, `${name} (${colorScheme})`);
-      }
-    }
+  async function saveOnPhone({ viewport, insets }, colorScheme) {
+    await page.setViewportSize(viewport);
+    await session.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: isAppPage(page) ? insets : NO_INSETS,
+    });
+    await page.emulateMedia({ colorScheme });
+    await saveStillFrame(page, `${name}-${colorScheme}-${viewport.width}`);
   }
+
+  await saveOnPhone(LARGE_PHONE, 'light');
+  for (const colorScheme of ['light', 'dark']) {
+    await saveOnPhone(SMALL_PHONE, colorScheme);
+  }
+  for (const colorScheme of ['dark', 'light']) {
+    await saveOnPhone(STANDARD_PHONE, colorScheme);
+    await checkAccessibility(page, `${name} (${colorScheme})`);
+  }
+  await saveScrolledContent(page, name);
   if (isAppPage(page)) {
-    await saveScrolledContent(page, name);
+    await saveLargeText(page, name);
   } else {
     await page.setViewportSize(DESKTOP_VIEWPORT);
     await saveStillFrame(page, `${name}-desktop`);

@@ -65,6 +65,11 @@ export function DevPanel({ controls, isDark, onDarkChange, onRestart }) {
         />
         <Switch label="Dark mode" isOn={isDark} onChange={onDarkChange} />
         <Switch
+          label="200% text"
+          isOn={state.fontScale === 2}
+          onChange={isOn => controls.setFontScale(isOn ? 2 : 1)}
+        />
+        <Switch
           label="Depth sensor"
           isOn={state.hasDepthSensor}
           onChange={controls.setDepthSensor}
