@@ -1,3 +1,4 @@
+import { turnPaymentsOff } from '../support/account';
 import { openEstimate, openPaymentForm } from '../support/estimateSteps';
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/navigation';
@@ -115,10 +116,7 @@ test('request payment with payments off', async ({
   captureScreen,
 }) => {
   const estimate = await business.createAcceptedEstimate();
-  const account = await business.owner.callApi('GET', '/me');
-  await page.route('**/me', route =>
-    route.fulfill({ json: { ...account, paymentsEnabled: false } }),
-  );
+  await turnPaymentsOff(page, business.owner);
   await phone.launchApp(business.owner);
   await openEstimate(page, estimate);
   await getButton(page, 'Request payment').click();

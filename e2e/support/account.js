@@ -30,3 +30,11 @@ export async function signIn(request, inbox, email) {
     sendRequest(request, method, path, { headers, ...options });
   return { email, token, callApi };
 }
+
+/** Makes the app in `page` see a server without a payment processor. */
+export async function turnPaymentsOff(page, account) {
+  const profile = await account.callApi('GET', '/me');
+  await page.route('**/me', route =>
+    route.fulfill({ json: { ...profile, paymentsEnabled: false } }),
+  );
+}
