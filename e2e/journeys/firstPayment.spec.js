@@ -1,4 +1,4 @@
-import { addLineItem } from './support/editorSteps';
+import { addLineItem } from '../support/editorSteps';
 import {
   acceptProposal,
   getAmountRow,
@@ -7,14 +7,10 @@ import {
   openMailedLink,
   payByCreditCard,
   sendByEmail,
-} from './support/estimateSteps';
-import { createEmail, expect, test } from './support/fixtures';
-import {
-  getButton,
-  getField,
-  signInWithCode,
-  submitBusinessSetup,
-} from './support/navigation';
+} from '../support/estimateSteps';
+import { createEmail, expect, test } from '../support/fixtures';
+import { getButton } from '../support/navigation';
+import { signUp, startFirstEstimate } from './newAccountSteps';
 
 test('a new contractor is paid to the cent, from sign-in to net payout', async ({
   page,
@@ -23,27 +19,14 @@ test('a new contractor is paid to the cent, from sign-in to net payout', async (
   clientPage,
 }) => {
   const clientEmail = createEmail('dana');
-  await phone.launchApp();
-
-  await test.step('sign in', () =>
-    signInWithCode(page, inbox, createEmail('sam')));
-
-  await test.step('set up the business and its payouts', async () => {
-    await page.getByRole('radio', { name: 'My client covers it' }).click();
-    await submitBusinessSetup(page);
-    await getButton(page, 'Set up payouts').click();
-    await getButton(
-      page.locator('iframe').contentFrame(),
-      'Finish setup',
-    ).click();
-  });
+  await signUp({ page, phone, inbox });
 
   await test.step('write the estimate', async () => {
-    await getButton(page, 'New estimate').click();
-    await getField(page, 'Client name').fill('Dana Whitfield');
-    await getField(page, 'E-mail').fill(clientEmail);
-    await getField(page, 'Job title').fill('Kitchen and hall floor');
-    await getButton(page, 'Continue').click();
+    await startFirstEstimate(page, {
+      clientName: 'Dana Whitfield',
+      email: clientEmail,
+      title: 'Kitchen and hall floor',
+    });
     await getButton(page, 'Start blank').click();
     await addLineItem(page, {
       description: 'Install vinyl plank',

@@ -1,27 +1,45 @@
+import { addLineItem } from '../support/editorSteps';
 import {
   acceptProposal,
   getPreview,
   getTimelineEntry,
-  openEstimate,
   openMailedLink,
   sendByEmail,
-} from './support/estimateSteps';
-import { expect, test } from './support/fixtures';
-import { getButton } from './support/navigation';
+} from '../support/estimateSteps';
+import { createEmail, expect, test } from '../support/fixtures';
+import { getButton } from '../support/navigation';
+import { signUp, startFirstEstimate } from './newAccountSteps';
 
 test('a declined proposal is revised, sent again and accepted', async ({
   page,
   phone,
-  business,
   inbox,
   clientPage,
 }) => {
-  const estimate = await business.createSentEstimate();
-  await phone.launchApp(business.owner);
-  await openEstimate(page, estimate);
+  const email = createEmail('dana');
+  await signUp({ page, phone, inbox }, { hasPayouts: false });
+
+  const firstProposalUrl =
+    await test.step('send the first version', async () => {
+      await startFirstEstimate(page, {
+        clientName: 'Dana Whitfield',
+        email,
+        title: 'Oak floor refinish',
+      });
+      await getButton(page, 'Start blank').click();
+      await addLineItem(page, {
+        description: 'Sand and finish oak',
+        unit: 'sq ft',
+        qty: '250',
+        unitPrice: '4',
+      });
+      await getButton(page, 'Preview PDF').click();
+      await sendByEmail(page);
+      await openMailedLink(clientPage, inbox, email, /proposal/i);
+      return clientPage.url();
+    });
 
   await test.step('the client declines', async () => {
-    await clientPage.goto(estimate.proposalUrl);
     await clientPage.getByRole('link', { name: 'Decline' }).click();
     await clientPage.getByLabel('Reason').fill('A little over our budget');
     await getButton(clientPage, 'Decline proposal').click();
@@ -40,14 +58,14 @@ test('a declined proposal is revised, sent again and accepted', async ({
   });
 
   await test.step('the old link is replaced', async () => {
-    await clientPage.goto(estimate.proposalUrl);
+    await clientPage.goto(firstProposalUrl);
     await expect(
       clientPage.getByText('This proposal was replaced'),
     ).toBeVisible();
   });
 
   await test.step('the client accepts the new version', async () => {
-    await openMailedLink(clientPage, inbox, estimate.client.email, /\$900\.00/);
+    await openMailedLink(clientPage, inbox, email, /\$900\.00/);
     await acceptProposal(clientPage, 'Dana Whitfield');
     await expect(
       getTimelineEntry(page, 'Accepted by Dana Whitfield'),
