@@ -13,6 +13,8 @@ export function WebView({
     <NativeWebView
       source={isRemote ? { uri: source.url } : source}
       javaScriptEnabled={isRemote}
+      // Android would apply the system text size, which the PDF does not.
+      textZoom={isRemote ? undefined : 100}
       accessibilityLabel={accessibilityLabel}
       containerStyle={style}
       onLoad={({ nativeEvent }) => onLoad?.(nativeEvent.url)}
