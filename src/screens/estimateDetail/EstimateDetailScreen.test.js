@@ -12,6 +12,13 @@ async function chooseAction(name) {
 }
 
 describe('payments', () => {
+  test('are not promised on a declined estimate', async () => {
+    await renderDetail({ status: 'declined' });
+
+    expect(await screen.findByText('Timeline')).toBeOnTheScreen();
+    expect(screen.queryByText('Request payment')).toBeNull();
+  });
+
   test('shows what is paid, requested and left to request', async () => {
     await renderDetail({
       paymentRequests: [

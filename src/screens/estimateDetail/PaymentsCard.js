@@ -92,6 +92,10 @@ export function PaymentsCard({ estimate, paymentRequests, onSelect }) {
   const balance = calculateBalance(estimate.total, paymentRequests);
   const { paidAmount, requestedAmount, isPaidInFull } = balance;
   const isAccepted = estimate.status === 'accepted';
+  const isAwaitingDecision = ['sent', 'viewed'].includes(estimate.status);
+  if (!isAccepted && !isAwaitingDecision && paymentRequests.length === 0) {
+    return null;
+  }
   return (
     <Card>
       <SectionHeading
@@ -118,7 +122,7 @@ export function PaymentsCard({ estimate, paymentRequests, onSelect }) {
           </Text>
         </Column>
       )}
-      {!isAccepted && (
+      {isAwaitingDecision && (
         <Button
           title="Request payment"
           icon="lock-outline"
