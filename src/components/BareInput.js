@@ -1,5 +1,6 @@
 import { TextInput } from 'react-native';
 import { fonts, makeStyles, typography, useColors } from '../theme';
+import { MAX_FONT_SCALE } from './FontScaleLimit';
 
 /** A themed TextInput that fills a row whose container draws the border and the focus state. */
 export function BareInput({ style, ...inputProps }) {
@@ -7,7 +8,7 @@ export function BareInput({ style, ...inputProps }) {
   const { textMuted } = useColors();
   return (
     <TextInput
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={textMuted}
       style={[styles.input, style]}
       {...inputProps}

@@ -116,6 +116,7 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
   },
   stretched: { flexGrow: 1 },
   chip: {

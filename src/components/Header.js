@@ -2,6 +2,7 @@ import { DrawerActions, useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radii, sizes, spacing } from '../theme';
+import { FontScaleLimit, MAX_BAR_FONT_SCALE } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -24,7 +25,9 @@ export function HeaderSurface({ isRounded = true, style, children }) {
         style,
       ]}
     >
-      {children}
+      <FontScaleLimit value={MAX_BAR_FONT_SCALE}>
+        {children}
+      </FontScaleLimit>{' '}
     </View>
   );
 }
@@ -60,7 +63,6 @@ export function Header({ title, leading = 'back', onBack, action, extension }) {
           color="onHeader"
           align="center"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
           style={styles.title}
         >
           {title}

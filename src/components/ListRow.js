@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
  * @param {string} [props.subtitle]
  * @param {number} [props.numberOfLines] truncates the title and the subtitle
  * @param {string} [props.icon] drawn on a disc in `tone`; or pass `leading`
- * @param {import('react').ReactNode} [props.leading]
+ * @param {import('react').ReactNode} [props.leading] gives way to `actions` at large font scales
  * @param {import('react').ReactNode} [props.trailing] non-interactive content, such as an amount
  * @param {import('react').ReactNode} [props.accessory] an icon that stays at the end at large font scales
  * @param {import('react').ReactNode} [props.actions] buttons, outside the row's own press area
@@ -46,7 +46,7 @@ export function ListRow({
         style={[styles.content, actions && styles.contentBeforeActions]}
         {...containerProps}
       >
-        {leading}
+        {isLargeText && actions ? null : leading}
         <View style={styles.text}>
           <Text
             variant="bodyStrong"

@@ -6,6 +6,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, spacing } from '../theme';
+import { FontScaleLimit, MAX_BAR_FONT_SCALE } from './FontScaleLimit';
 import { Header } from './Header';
 
 // Space under the caret for the rest of the focused field and its error.
@@ -68,7 +69,9 @@ export function Screen({
               { paddingBottom: bottomInset + spacing.gap },
             ]}
           >
-            {footer}
+            <FontScaleLimit value={MAX_BAR_FONT_SCALE}>
+              {footer}
+            </FontScaleLimit>{' '}
           </View>
         </KeyboardStickyView>
       ) : null}

@@ -1,10 +1,18 @@
 import { useEffect, useReducer, useRef, useState } from 'react';
 import { Keyboard, Modal, View } from 'react-native';
-import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import ActionSheet, { useScrollHandlers } from 'react-native-actions-sheet';
+import {
+  GestureHandlerRootView,
+  LegacyScrollView,
+} from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radii, spacing, useColors } from '../theme';
+import {
+  FontScaleLimit,
+  MAX_BAR_FONT_SCALE,
+  MAX_FONT_SCALE,
+} from './FontScaleLimit';
 import {
   CLOSE_ANIMATION_MS,
   markSheetClosing,
@@ -58,12 +66,27 @@ export function Sheet({ isVisible, onClose, ...contentProps }) {
       aria-label={lastContentProps.current.title}
       onRequestClose={onClose}
     >
-      <SheetPanel
-        isOpen={isVisible}
-        onDismiss={onClose}
-        {...lastContentProps.current}
-      />
+      <FontScaleLimit value={MAX_FONT_SCALE}>
+        <SheetPanel
+          isOpen={isVisible}
+          onDismiss={onClose}
+          {...lastContentProps.current}
+        />
+      </FontScaleLimit>
     </Modal>
+  );
+}
+
+// ActionSheet drags with a version 2 gesture, which it links to the scroll view through
+// `simultaneousHandlers`. Version 3's ScrollView ignores that prop, so the drag would cancel scrolling.
+function SheetScrollView(props) {
+  return (
+    <LegacyScrollView
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      {...useScrollHandlers()}
+      {...props}
+    />
   );
 }
 
@@ -117,7 +140,7 @@ function SheetPanel({ isOpen, onDismiss, title, message, footer, children }) {
         indicatorStyle={styles.handle}
         onRequestClose={requestClose}
       >
-        <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroll}>
+        <SheetScrollView style={styles.scroll}>
           <View onAccessibilityEscape={onDismiss} style={styles.body}>
             <Column gap={spacing.xs}>
               <Text role="heading" variant="heading" style={styles.title}>
@@ -127,8 +150,12 @@ function SheetPanel({ isOpen, onDismiss, title, message, footer, children }) {
             </Column>
             {children}
           </View>
-        </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </SheetScrollView>
+        {footer ? (
+          <View style={styles.footer}>
+            <FontScaleLimit value={MAX_BAR_FONT_SCALE}>{footer}</FontScaleLimit>
+          </View>
+        ) : null}
         <View style={{ height: bottomInset + extraHeight }} />
       </ActionSheet>
     </GestureHandlerRootView>

@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { typography, useColors } from '../theme';
+import { FontScaleLimit } from './FontScaleLimit';
 
 const LARGE_VARIANT_MAX_SCALE = { amount: 1.3, metric: 1.5 };
 
@@ -20,9 +22,13 @@ export function Text({
   ...textProps
 }) {
   const colors = useColors();
+  const maxScale = Math.min(
+    useContext(FontScaleLimit),
+    LARGE_VARIANT_MAX_SCALE[variant] ?? Infinity,
+  );
   return (
     <NativeText
-      maxFontSizeMultiplier={LARGE_VARIANT_MAX_SCALE[variant] ?? 2}
+      maxFontSizeMultiplier={maxScale}
       style={[
         styles[variant],
         isTabular && styles.tabular,

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { makeStyles, radii, sizes, spacing, useColors } from '../theme';
 import { Button } from './Button';
+import { FontScaleLimit, MAX_BAR_FONT_SCALE } from './FontScaleLimit';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -42,16 +43,24 @@ function StripedToast({ message, tone, action }) {
   }
 
   return (
-    <View style={styles.toast}>
-      <View style={[styles.stripe, { backgroundColor }]} />
-      <Icon name={TONE_ICONS[tone]} color={tone} />
-      <Text role="status" variant="label" style={styles.message}>
-        {message}
-      </Text>
-      {action ? (
-        <Button title={action.label} variant="text" onPress={runAction} />
-      ) : null}
-    </View>
+    <FontScaleLimit value={MAX_BAR_FONT_SCALE}>
+      {' '}
+      <View style={styles.toast}>
+        <View style={[styles.stripe, { backgroundColor }]} />
+        <Icon name={TONE_ICONS[tone]} color={tone} />
+        <Text role="status" variant="label" style={styles.message}>
+          {message}
+        </Text>
+        {action ? (
+          <Button
+            title={action.label}
+            variant="text"
+            style={styles.action}
+            onPress={runAction}
+          />
+        ) : null}
+      </View>
+    </FontScaleLimit>
   );
 }
 
@@ -88,5 +97,6 @@ const useStyles = makeStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   stripe: { alignSelf: 'stretch', width: 6 },
-  message: { flex: 1, paddingVertical: spacing.gap },
+  message: { flex: 1, minWidth: 0, paddingVertical: spacing.gap },
+  action: { maxWidth: '45%' },
 }));

@@ -35,11 +35,7 @@ export function HomeHeader({ now }) {
             style={styles.menuButton}
           />
           <Column gap={0} isFlexible>
-            <Text
-              variant="caption"
-              color="onHeaderMuted"
-              maxFontSizeMultiplier={1.4}
-            >
+            <Text variant="caption" color="onHeaderMuted">
               {getGreeting(now)}
             </Text>
             <Text
@@ -47,7 +43,6 @@ export function HomeHeader({ now }) {
               variant="heading"
               color="onHeader"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
             >
               {name}
             </Text>

@@ -39,8 +39,13 @@ export function ImageGroupCard({ captures, onOpen }) {
 
   return (
     <CaptureCard captures={captures}>
-      <Row style={styles.heading}>
-        <Column gap={0} isFlexible>
+      <Row
+        gap={spacing.xs}
+        justify="space-between"
+        isWrapping
+        style={styles.heading}
+      >
+        <Column gap={0}>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption">{subtitle}</Text>
         </Column>

@@ -67,11 +67,12 @@ const styles = StyleSheet.create({
   transcript: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
     paddingBottom: spacing.gap,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexBasis: '55%' },
 });
