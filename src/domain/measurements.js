@@ -77,11 +77,16 @@ export function getUnitFactor(unit) {
   return SQFT_PER_AREA_UNIT[unit] ?? 1;
 }
 
+/** A label that ends in a digit takes a colon, since `Room 1 120` reads as one number. */
+function formatTerm({ label, value }) {
+  return `${label.replace(/\d$/, '$&:')} ${value}`;
+}
+
 function formatQuantitySource(measurements, lineUnit, wastePct) {
-  const terms = measurements.map(({ label, value, unit }) =>
-    unit === lineUnit
-      ? `${label} ${value}`
-      : `${label} ${value} ${UNIT_LABELS[unit]}`,
+  const terms = measurements.map(measurement =>
+    measurement.unit === lineUnit
+      ? formatTerm(measurement)
+      : `${formatTerm(measurement)} ${UNIT_LABELS[measurement.unit]}`,
   );
   const waste = wastePct > 0 ? `, plus ${wastePct}% waste` : '';
   return terms.join(' + ') + waste;

@@ -1,6 +1,7 @@
 package assistant
 
 import (
+	"regexp"
 	"strings"
 
 	"github.com/shopspring/decimal"
@@ -50,6 +51,13 @@ func isConvertible(from, to model.Unit) bool {
 	return fromBase == toBase
 }
 
+var trailingDigitPattern = regexp.MustCompile(`\d$`)
+
+// formatTerm puts a colon after a label that ends in a digit, since "Room 1 120" reads as one number.
+func formatTerm(measurement Measurement) string {
+	return trailingDigitPattern.ReplaceAllString(measurement.Label, "$0:") + " " + measurement.Value.String()
+}
+
 // sumMeasurements returns the sum of measurements in unit, plus waste. It reports false if there
 // is no measurement, or if one does not convert to unit. The app has the same rule, and
 // testdata/measured_quantities.json holds the two together.
@@ -65,7 +73,7 @@ func sumMeasurements(measurements []Measurement, unit model.Unit, wastePct decim
 		}
 		_, factor := getBaseUnit(measurement.Unit)
 		baseSum = baseSum.Add(measurement.Value.Mul(factor))
-		terms[index] = measurement.Label + " " + measurement.Value.String()
+		terms[index] = formatTerm(measurement)
 		if measurement.Unit != unit {
 			terms[index] += " " + measurement.Unit.GetLabel()
 		}
