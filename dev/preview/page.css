@@ -62,3 +62,12 @@ textarea:focus {
 .activity-notice::after {
   content: attr(data-text);
 }
+
+/*
+ * On a phone a covered screen keeps its layout. The browser build of react-native-screens sets
+ * `display: none`, under which a virtualized list measures rows of no height and mounts them all.
+ */
+[style='display: none;']:has(> [aria-hidden='true']) {
+  display: flex !important;
+  content-visibility: hidden;
+}
