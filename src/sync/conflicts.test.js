@@ -14,6 +14,7 @@ import {
   updateLineItem,
 } from '../store/lineItems';
 import {
+  retryFailedChanges,
   saveFailedChangesAsNew,
   selectFailures,
   selectOverwrites,
@@ -98,6 +99,24 @@ test('an estimate that was sent meanwhile shows what the client received', async
   ]);
 });
 
+test('one Retry applies every late edit to the revised estimate', async () => {
+  const { records, phone, id, changeQuantity } = await startWithDraft();
+  await changeQuantity();
+  await phone.dispatch(
+    addRoom({ estimateId: id, fields: { ...ROOM, name: 'Den' } }),
+  );
+  records.update('estimate', id, { status: 'sent' });
+  await reconnect(phone);
+  records.update('estimate', id, { status: 'draft', version: 2 });
+  await phone.dispatch(synchronize());
+
+  await phone.dispatch(retryFailedChanges(phone.select(selectFailures)[0].id));
+  await phone.dispatch(synchronize());
+
+  expect(records.get('estimate', id).total).toBe(400);
+  expect(records.list('roomScan')).toMatchObject([{ name: 'Den' }]);
+});
+
 test('a follow-up on a sent estimate is not held up by a failed edit', async () => {
   const { records, phone, id } = await startWithDraft();
   const nextFollowUpAt = '2027-03-01T17:00:00.000Z';
@@ -141,6 +160,24 @@ test('the new draft keeps the photos and rooms that never reached the server', a
   const [photo] = records.list('capture', { ...filter, kind: 'photo' });
   expect(await phone.server.files.get(photo.id).text()).toBe('photo');
   expect(records.list('roomScan', filter)).toMatchObject([{ name: 'Den' }]);
+});
+
+test('the new draft takes a teammate’s photo that this phone never opened', async () => {
+  const { records, phone, id, changeQuantity } = await startWithDraft();
+  await changeQuantity();
+  records.create('capture', {
+    estimateId: id,
+    kind: 'photo',
+    mediaPath: 'captures/den',
+  });
+  records.update('estimate', id, { status: 'sent' });
+  await reconnect(phone);
+
+  const estimateId = await saveAsNew(phone);
+
+  expect(records.list('capture', { estimateId })).toMatchObject([
+    { kind: 'photo', uploadState: 'done' },
+  ]);
 });
 
 test.each([

@@ -39,11 +39,26 @@ function findRootCause(view, change) {
   return findFailedCreation(view, clientId) ?? estimateCreation ?? change;
 }
 
+/** Whether the change, or the creation of its capture, reached an estimate that had been sent. */
+function isLateEdit(view, change) {
+  return [change, findFailedCreation(view, change.captureId)].some(
+    candidate => candidate?.error.code === 'estimate_not_draft',
+  );
+}
+
 function classifyChange(view, change) {
   const conflict = change.estimateId && findEstimateConflict(view, change);
   if (conflict) {
     return {
       reason: conflict,
+      entity: 'estimate',
+      recordId: change.estimateId,
+    };
+  }
+  // The estimate has been revised since, so one Retry applies all of its late edits.
+  if (isLateEdit(view, change)) {
+    return {
+      reason: 'rejected',
       entity: 'estimate',
       recordId: change.estimateId,
     };

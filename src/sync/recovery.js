@@ -70,12 +70,25 @@ async function copyFailedRecord(view, mediaFiles, { entity, record }) {
   }
 }
 
+/** A file that cannot be downloaded is left out of the copy, and stays with the sent estimate. */
+async function downloadCaptureFiles(view, mediaFiles, failureId) {
+  const failure = listFailures(view).find(({ id }) => id === failureId);
+  if (failure?.reason === 'estimateSent') {
+    await Promise.allSettled(
+      listLocalChildren(view, 'capture', failure.recordId).map(capture =>
+        mediaFiles.getCaptureUri(capture),
+      ),
+    );
+  }
+}
+
 /**
  * Keeps the user's version of a record that was sent or deleted meanwhile, as a new record.
  *
  * @returns {Promise<string | undefined>} The new record's id.
  */
 export async function saveFailureAsNew(replica, mediaFiles, failureId) {
+  await downloadCaptureFiles(replica.view, mediaFiles, failureId);
   let newId;
   await resolveFailure(replica, failureId, async (view, failure) => {
     const edits = await copyFailedRecord(view, mediaFiles, failure);

@@ -97,7 +97,11 @@ export function formatFieldValue(field, value, state) {
 }
 
 export function describeFailure({ reason, changes }) {
-  return CONFLICT_MESSAGES[reason] ?? describeError(changes[0].error);
+  const [{ error }] = changes;
+  if (reason === 'rejected' && error.code === 'estimate_not_draft') {
+    return 'These edits arrived after the estimate was sent. Retry adds them to its revised draft.';
+  }
+  return CONFLICT_MESSAGES[reason] ?? describeError(error);
 }
 
 export function describeDiscard({ changes }) {
