@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { MemoryApi } from '../../../dev/memoryApi/MemoryApi';
 import { renderApp } from '../../../dev/testKit/renderApp';
 import { typeInto, pressButton } from '../../../dev/testKit/userActions';
@@ -69,4 +70,16 @@ test.each([
   [{ status: 'sent', total: 100, scopeText: '' }, 'EstimateDetail'],
 ])('%j opens in %s', (estimate, expected) => {
   expect(getEstimateRouteName(estimate)).toBe(expected);
+});
+
+test('a refresh that fails says so', async () => {
+  const { server } = await renderApp({
+    server: createServer(),
+    route: 'Estimates',
+  });
+  server.refuseNext('pullChanges', 503, 'service_unavailable');
+
+  await act(screen.UNSAFE_getByType(RefreshControl).props.onRefresh);
+
+  expect(await screen.findByText(/server isn’t answering/)).toBeOnTheScreen();
 });

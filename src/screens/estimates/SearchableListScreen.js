@@ -8,6 +8,7 @@ import { SearchField } from '../../components/SearchField';
 import { SkeletonRows } from '../../components/Skeleton';
 import { useAsyncAction } from '../../store/useAsyncAction';
 import { selectAreListsLoaded, synchronize } from '../../store/syncStatus';
+import { showErrorToast } from '../forms/showErrorToast';
 import { SyncBanner } from '../syncStatus/SyncBanner';
 
 const NO_RECORDS = [];
@@ -43,8 +44,9 @@ export function SearchableListScreen({
 }) {
   const dispatch = useDispatch();
   const isLoaded = useSelector(selectAreListsLoaded);
-  // SyncBanner reports a failed refresh.
-  const refresh = useAsyncAction(() => dispatch(synchronize()));
+  const refresh = useAsyncAction(() =>
+    dispatch(synchronize()).catch(showErrorToast),
+  );
   const listRef = useRef(null);
 
   useEffect(() => {
