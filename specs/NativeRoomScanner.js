@@ -1,4 +1,9 @@
-// Codegen reads these Flow annotations to generate the native interfaces.
+/**
+ * Codegen reads these Flow annotations to generate the native interfaces. Without the pragma,
+ * Babel compiles `getEnforcing<Spec>(…)` as two comparisons, and the app crashes at launch.
+ *
+ * @flow strict-local
+ */
 import type { TurboModule } from 'react-native';
 import { TurboModuleRegistry } from 'react-native';
 
