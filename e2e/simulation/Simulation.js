@@ -105,7 +105,7 @@ export class Simulation {
     const { records } = phone.store.getState();
     return Object.fromEntries(
       entities
-        .flatMap(entity => Object.entries(records[entity]))
+        .flatMap(entity => [...records[entity]])
         .filter(([, { estimateId }]) =>
           [undefined, ...estimateIds].includes(estimateId),
         ),

@@ -67,7 +67,7 @@ const pickCapture = pickChild(selectCaptures);
 function listAncestorIds({ phone }, record) {
   const estimateId = record.estimateId ?? record.id;
   const { clientId } =
-    phone.store.getState().records.estimate[estimateId] ?? {};
+    phone.store.getState().records.estimate.get(estimateId) ?? {};
   return [record.id, estimateId, clientId];
 }
 

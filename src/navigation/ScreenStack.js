@@ -1,10 +1,15 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
+import { FocusedStoreProvider } from './FocusedStoreProvider';
 
 const Stack = createStackNavigator();
 
-// These filter every record of the business, which is wasted work under another screen.
-const FROZEN_ROUTE_NAMES = ['Estimates', 'Clients'];
+// These read every record of the business, which is wasted work under another screen.
+const PAUSED_ROUTE_NAMES = ['Home', 'Estimates', 'Clients'];
+
+const renderPausedLayout = ({ children }) => (
+  <FocusedStoreProvider>{children}</FocusedStoreProvider>
+);
 
 /** @param {{routes: Record<string, import('react').ComponentType>}} props the first route is the initial one */
 export function ScreenStack({ routes }) {
@@ -18,7 +23,9 @@ export function ScreenStack({ routes }) {
           key={name}
           name={name}
           component={component}
-          options={{ freezeOnBlur: FROZEN_ROUTE_NAMES.includes(name) }}
+          layout={
+            PAUSED_ROUTE_NAMES.includes(name) ? renderPausedLayout : undefined
+          }
         />
       ))}
     </Stack.Navigator>

@@ -2,7 +2,7 @@ import { changeOnServer, runOnline, updateRecord } from './thunkHelpers';
 
 /** Defined whenever the session status is `ready`. */
 export const selectBusiness = state =>
-  state.records.business[state.session.account?.businessId];
+  state.records.business.get(state.session.account?.businessId);
 
 /** Owner only; works offline. @param {Omit<import('./thunkHelpers').Update, 'id'>} update */
 export const updateBusiness = update => (dispatch, getState) =>

@@ -39,7 +39,7 @@ function sumTiles(estimates, requestGroups) {
 
 const selectAllEstimates = createSelector(
   [state => state.records.estimate],
-  table => Object.values(table),
+  table => [...table.values()],
 );
 
 /** Keeps its identity while a draft is edited, so that typing does not sort the follow-ups. */
@@ -55,12 +55,12 @@ const selectFollowUpEstimates = createSelector(
 const selectClientSummary = createSelector(
   [selectFollowUpEstimates, state => state.records.client],
   (estimates, clients) => ({
-    hasClients: Object.keys(clients).length > 0,
+    hasClients: clients.size > 0,
     followUps: estimates
-      .filter(({ clientId }) => clients[clientId])
+      .filter(({ clientId }) => clients.has(clientId))
       .sort(compareTimestamps('nextFollowUpAt'))
       .slice(0, MAX_FOLLOW_UP_COUNT)
-      .map(estimate => ({ estimate, client: clients[estimate.clientId] })),
+      .map(estimate => ({ estimate, client: clients.get(estimate.clientId) })),
   }),
 );
 
@@ -84,3 +84,9 @@ export const selectHomeSummary = state =>
   state.sync.areListsLoaded
     ? selectCurrentHomeSummary(state)
     : state.sync.cachedHomeSummary;
+
+/** The summary's follow-ups, without the cost of summing its tiles. */
+export const selectFollowUps = state =>
+  state.sync.areListsLoaded
+    ? selectClientSummary(state).followUps
+    : state.sync.cachedHomeSummary?.followUps;

@@ -19,11 +19,11 @@ export const compareTimestamps = field => (left, right) =>
   left[field].localeCompare(right[field]);
 
 export const createRecordSelector = entity => (state, id) =>
-  state.records[entity][id];
+  state.records[entity].get(id);
 
 export const createListSelector = (entity, compare) =>
   createSelector([state => state.records[entity]], table =>
-    Object.values(table).sort(compare),
+    [...table.values()].sort(compare),
   );
 
 /**
@@ -43,7 +43,7 @@ export function createGroupsSelector(entity, key, compare) {
   };
   return createSelector([state => state.records[entity]], table => {
     const groups = {};
-    Object.values(table).forEach(record => {
+    table.forEach(record => {
       (groups[record[key]] ??= []).push(record);
     });
     Object.keys(groups).forEach(value => {

@@ -51,8 +51,10 @@ async function createWorkspace(database, options, dispatch, getState) {
     businessId: account.businessId,
     onReport: report => {
       dispatch(replicaChanged(report));
-      // Computes the summary as each page arrives, rather than all of it after the last.
-      selectCurrentHomeSummary(getState());
+      if (!getState().sync.areListsLoaded) {
+        // Computes the summary as each page arrives, rather than all of it after the last.
+        selectCurrentHomeSummary(getState());
+      }
       summaryTask.schedule(SUMMARY_DELAY_MS);
       engine.scheduleWork();
     },

@@ -1,9 +1,14 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { createReminder } from '../../domain/followUps';
 import { useDevice } from '../../store/deviceContext';
-import { selectHomeSummary } from '../../store/home';
+import { selectFollowUps } from '../../store/home';
 import { selectSessionStatus } from '../../store/session';
+
+const serializeReminders = weakMapMemoize(followUps =>
+  JSON.stringify(followUps.map(createReminder)),
+);
 
 // Serialized, so that only a change to a reminder reschedules. Null while they are not known yet.
 function selectRemindersJson(state) {
@@ -11,8 +16,8 @@ function selectRemindersJson(state) {
   if (status === 'signedOut' || status === 'needsBusiness') {
     return '[]';
   }
-  const followUps = status === 'ready' && selectHomeSummary(state)?.followUps;
-  return followUps ? JSON.stringify(followUps.map(createReminder)) : null;
+  const followUps = status === 'ready' && selectFollowUps(state);
+  return followUps ? serializeReminders(followUps) : null;
 }
 
 /** Keeps the phone's scheduled notifications equal to the follow-ups in the store. */

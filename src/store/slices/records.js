@@ -3,8 +3,13 @@ import { ENTITIES } from '../../sync/entities';
 import { isEqualValue } from '../../sync/fields';
 import { replicaChanged, workspaceClosed } from './actions';
 
-/** `state.records[entity][id]` is the record as the user sees it. */
-const initialState = Object.fromEntries(ENTITIES.map(entity => [entity, {}]));
+/**
+ * `state.records[entity].get(id)` is the record as the user sees it. Each edit copies and lists a
+ * table, which for thousands of records is many times faster with a Map than with an object.
+ */
+const initialState = Object.fromEntries(
+  ENTITIES.map(entity => [entity, new Map()]),
+);
 
 function isEqualRecord(left, right) {
   return (
@@ -19,14 +24,14 @@ function isEqualRecord(left, right) {
 function mergeRecords(tables, reportedRecords) {
   const changedTables = {};
   reportedRecords.forEach(({ entity, id, record }) => {
-    if (isEqualRecord(tables[entity][id], record)) {
+    if (isEqualRecord(tables[entity].get(id), record)) {
       return;
     }
-    changedTables[entity] ??= { ...tables[entity] };
+    changedTables[entity] ??= new Map(tables[entity]);
     if (record) {
-      changedTables[entity][id] = freeze(record);
+      changedTables[entity].set(id, freeze(record));
     } else {
-      delete changedTables[entity][id];
+      changedTables[entity].delete(id);
     }
   });
   const newTables = Object.values(changedTables);
