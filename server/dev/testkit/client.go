@@ -28,7 +28,9 @@ type JSON = map[string]any
 var (
 	httpClient = &http.Client{
 		// Without idle connections, a restarted instance gets no request on a closed one.
-		Transport:     &http.Transport{DisableKeepAlives: true},
+		// DisableKeepAlives would also send "Connection: close", on which the server resets a
+		// connection with an unread body, at times before its 413 has been read.
+		Transport:     &http.Transport{MaxIdleConnsPerHost: -1},
 		CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
 	}
 	getSpecRouter = sync.OnceValues(func() (routers.Router, error) { return legacy.NewRouter(api.GetSpec()) })
