@@ -44,7 +44,7 @@ header { display: flex; align-items: center; padding-bottom: 18px; border-bottom
   width: 56px;
   margin-right: 16px;
   border-radius: 12px;
-  background: #111827;
+  background: #5b3a22;
   color: #fff;
   font-size: 18px;
   font-weight: 700;

@@ -19,7 +19,7 @@
               {{if .Logo}}
               <img src="cid:logo.png" alt="" width="{{.Logo.Width}}" height="{{.Logo.Height}}" style="display:block;border-radius:10px">
               {{else}}
-              <div style="width:44px;height:44px;border-radius:12px;background:#111827;color:#FFFFFF;font-weight:700;line-height:44px;text-align:center">{{.Brand.GetInitials}}</div>
+              <div style="width:44px;height:44px;border-radius:12px;background:#5B3A22;color:#FFFFFF;font-weight:700;line-height:44px;text-align:center">{{.Brand.GetInitials}}</div>
               {{end}}
             </td>
             <td>

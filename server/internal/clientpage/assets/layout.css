@@ -34,8 +34,8 @@ main {
   display: grid;
   place-items: center;
   width: 44px;
-  background: var(--text);
-  color: var(--card);
+  background: #5b3a22;
+  color: #fff;
   font-weight: 800;
 }
 
