@@ -46,6 +46,7 @@ function checkBundle(platform) {
     `-out=${bundlePath}.hbc`,
     bundlePath,
   ]);
+  runCommand('node', ['scripts/launch/launchBundle.mjs', bundlePath]);
 
   const sources = JSON.parse(readText(mapPath)).sources.map(source =>
     relative('.', source),
