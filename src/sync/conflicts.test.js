@@ -130,6 +130,25 @@ test('a follow-up on a sent estimate is not held up by a failed edit', async () 
   expect(records.get('estimate', id).nextFollowUpAt).toBe(nextFollowUpAt);
 });
 
+test('a snooze that arrives after the client’s decision gives no warning', async () => {
+  const server = new MemoryApi();
+  const { id } = server.addEstimate({
+    status: 'sent',
+    nextFollowUpAt: '2027-02-22T17:00:00.000Z',
+  });
+  const phone = await startOfflinePhone(server);
+  const nextFollowUpAt = '2027-03-01T17:00:00.000Z';
+  await phone.dispatch(updateEstimate({ id, fields: { nextFollowUpAt } }));
+  server.records.update('estimate', id, {
+    status: 'accepted',
+    nextFollowUpAt: null,
+  });
+
+  await reconnect(phone);
+
+  expect(phone.select(selectOverwrites)).toEqual([]);
+});
+
 test('edits to a deleted estimate can be saved as a new draft after a restart', async () => {
   const { records, phone, id, changeQuantity } = await startWithDraft();
   await changeQuantity();

@@ -1,3 +1,4 @@
+import { isAwaitingDecision } from '../domain/statuses';
 import { getItemId, isFailed, isWaiting } from './changes';
 import { listFailures } from './failures';
 
@@ -42,6 +43,11 @@ function countWaitingItems(changes) {
   return new Set(waitingIds.filter(id => !failedIds.has(id))).size;
 }
 
+/** A decision clears the follow-up, and no reminder is scheduled whatever its value. */
+function isObsoleteFollowUp({ field, record }) {
+  return field === 'nextFollowUpAt' && !isAwaitingDecision(record);
+}
+
 function describeOverwrites(view, overwrites) {
   return overwrites
     .map(overwrite => ({
@@ -51,7 +57,8 @@ function describeOverwrites(view, overwrites) {
     }))
     .filter(
       ({ record, estimateId, estimate }) => record && (!estimateId || estimate),
-    );
+    )
+    .filter(overwrite => !isObsoleteFollowUp(overwrite));
 }
 
 /**
