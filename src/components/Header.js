@@ -27,7 +27,7 @@ export function HeaderSurface({ isRounded = true, style, children }) {
     >
       <FontScaleLimit value={MAX_BAR_FONT_SCALE}>
         {children}
-      </FontScaleLimit>{' '}
+      </FontScaleLimit>
     </View>
   );
 }

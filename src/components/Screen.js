@@ -71,7 +71,7 @@ export function Screen({
           >
             <FontScaleLimit value={MAX_BAR_FONT_SCALE}>
               {footer}
-            </FontScaleLimit>{' '}
+            </FontScaleLimit>
           </View>
         </KeyboardStickyView>
       ) : null}

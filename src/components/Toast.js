@@ -44,7 +44,6 @@ function StripedToast({ message, tone, action }) {
 
   return (
     <FontScaleLimit value={MAX_BAR_FONT_SCALE}>
-      {' '}
       <View style={styles.toast}>
         <View style={[styles.stripe, { backgroundColor }]} />
         <Icon name={TONE_ICONS[tone]} color={tone} />
