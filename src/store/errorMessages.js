@@ -59,7 +59,7 @@ export const ERROR_MESSAGES = {
   voice_note_too_long: 'A voice note can be up to 10 minutes long.',
   estimate_not_draft: 'This estimate has been sent. Revise it to make changes.',
   estimate_changed:
-    'This estimate changed just now. Check its status and try again.',
+    'This estimate’s status has changed. Check it, then try again.',
   estimate_not_sent: 'This proposal is no longer waiting for an answer.',
   estimate_has_payment:
     'This estimate has a payment, so it has to stay as it is.',
