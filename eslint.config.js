@@ -119,6 +119,11 @@ module.exports = [
             "BinaryExpression[left.property.name='OS'][right.value='web']",
           message: 'src/ is written for phones only.',
         },
+        {
+          selector:
+            "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal[value=' ']",
+          message: 'A phone rejects a space outside <Text>.',
+        },
       ],
     },
   },
