@@ -25,9 +25,7 @@ export function HeaderSurface({ isRounded = true, style, children }) {
         style,
       ]}
     >
-      <FontScaleLimit value={MAX_BAR_FONT_SCALE}>
-        {children}
-      </FontScaleLimit>
+      <FontScaleLimit value={MAX_BAR_FONT_SCALE}>{children}</FontScaleLimit>
     </View>
   );
 }

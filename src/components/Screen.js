@@ -47,7 +47,8 @@ export function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
-
+          // On iOS a drag pauses the recorder's progress timer, which reads as an interruption.
+          alwaysBounceVertical={false}
           bottomOffset={heightAboveKeyboard + caretClearance}
           keyboardShouldPersistTaps="handled"
           style={styles.body}
@@ -69,9 +70,7 @@ export function Screen({
               { paddingBottom: bottomInset + spacing.gap },
             ]}
           >
-            <FontScaleLimit value={MAX_BAR_FONT_SCALE}>
-              {footer}
-            </FontScaleLimit>
+            <FontScaleLimit value={MAX_BAR_FONT_SCALE}>{footer}</FontScaleLimit>
           </View>
         </KeyboardStickyView>
       ) : null}
