@@ -94,7 +94,12 @@ export function createNativeGlobals({ onText, onError }) {
         if (props?.text) {
           onText(props.text);
         }
-        return {};
+        return { viewName };
+      },
+      appendChild(parent, child) {
+        if (child.viewName === 'RCTRawText' && parent.viewName === 'RCTView') {
+          onError('a string is rendered outside a <Text>');
+        }
       },
     }),
   };
