@@ -1,5 +1,9 @@
 import { calculateRoomAreas } from '../domain/rooms';
-import { calculateLineTotal, calculateTotals } from '../domain/totals';
+import {
+  applyDiscountAndTax,
+  calculateLineTotal,
+  calculateTotals,
+} from '../domain/totals';
 import { isFailed, isUpload, isWaiting, requiresDraft } from './changes';
 import { RECORD_DEFAULTS } from './entities';
 
@@ -135,11 +139,14 @@ export class View {
 
   deriveTotals(estimate) {
     const { id } = estimate;
-    if (this.isLocked(id) || this.getChanges(id, 'estimateId').length === 0) {
+    const changes = this.getChanges(id, 'estimateId');
+    if (this.isLocked(id) || changes.length === 0) {
       return estimate;
     }
-    const lineItems = this.listChildren('lineItem', id);
-    const { subtotal, taxAmt, total } = calculateTotals(lineItems, estimate);
+    const hasChangedLines = changes.some(({ entity }) => entity === 'lineItem');
+    const { subtotal, taxAmt, total } = hasChangedLines
+      ? calculateTotals(this.listChildren('lineItem', id), estimate)
+      : applyDiscountAndTax(estimate.subtotal, estimate);
     return { ...estimate, subtotal, taxAmt, total };
   }
 

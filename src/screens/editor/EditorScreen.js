@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { Screen } from '../../components/Screen';
 import { formatEstimateName } from '../../domain/format';
-import { calculateTotals } from '../../domain/totals';
+import { applyDiscountAndTax } from '../../domain/totals';
 import { selectEstimate } from '../../store/estimates';
-import { selectLineItems } from '../../store/lineItems';
 import { EstimateActionsSheet } from '../estimateDetail/EstimateActionsSheet';
 import { GenerationRunningNotice } from '../generating/GenerationRunningNotice';
 import { SyncBanner } from '../syncStatus/SyncBanner';
@@ -32,11 +31,7 @@ function Editor({ estimateId }) {
   const navigation = useNavigation();
   const scrollRef = useAnimatedRef();
   const estimate = useSelector(state => selectEstimate(state, estimateId));
-  const lineItems = useSelector(state => selectLineItems(state, estimateId));
-  const totals = useMemo(
-    () => calculateTotals(lineItems, estimate),
-    [lineItems, estimate],
-  );
+  const totals = applyDiscountAndTax(estimate.subtotal, estimate);
   const adjustments = useAdjustments(estimate, totals.subtotal);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 

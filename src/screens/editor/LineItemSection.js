@@ -20,6 +20,7 @@ import {
 import { spacing } from '../../theme';
 import { showErrorToast } from '../forms/showErrorToast';
 import { LineItemRow } from './LineItemRow';
+import { useBatchedItems } from './useBatchedItems';
 
 const renderLineItem = ({ item }) => <LineItemRow lineItemId={item} />;
 
@@ -37,6 +38,7 @@ export const LineItemSection = memo(function LineItemSection({
   const lineItemIds = useSelector(state =>
     selectLineItemIds(state, estimateId),
   );
+  const mountedIds = useBatchedItems(lineItemIds);
   const saveOrder = useCallback(
     ({ key, toIndex }) =>
       dispatch(moveLineItem({ id: key, toIndex })).catch(showErrorToast),
@@ -72,7 +74,7 @@ export const LineItemSection = memo(function LineItemSection({
       />
       <Card isPadded={false}>
         <Sortable.Grid
-          data={lineItemIds}
+          data={mountedIds}
           renderItem={renderLineItem}
           onDragEnd={saveOrder}
           columns={1}
