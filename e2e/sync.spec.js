@@ -5,6 +5,7 @@ import {
   getButton,
   getField,
   getHeading,
+  openSection,
   pressInSheet,
 } from './support/navigation';
 import { launchOfflineClientForm } from './support/syncSteps';
@@ -80,4 +81,29 @@ test('offline edits to an estimate deleted meanwhile become a new draft', async 
   await expect
     .poll(async () => (await business.pullRecords()).estimates)
     .toMatchObject([{ title: draft.title, total: 1080 }]);
+});
+
+test('a client deleted offline stays if a teammate started a draft for them', async ({
+  page,
+  phone,
+  business,
+}) => {
+  const client = await business.createClient();
+  await phone.launchApp(business.owner);
+  await openSection(page, 'Clients');
+  await getButton(page, /Dana Whitfield/).click();
+  await phone.setOnline(false);
+  await getButton(page, 'Client actions').click();
+  await pressInSheet(page, 'Delete client');
+  await expect(page.getByText('Delete Dana Whitfield?')).toBeVisible();
+  await pressInSheet(page, 'Delete client');
+  await expect(getHeading(page, 'No clients yet')).toBeVisible();
+  const { id } = await business.createDraft({ client });
+
+  await phone.setOnline(true);
+  await getButton(page, /didn’t sync/).click();
+  await pressInSheet(page, 'Keep it');
+
+  await expect(getButton(page, /Dana Whitfield/)).toBeVisible();
+  expect(await business.getEstimate(id)).toBeDefined();
 });

@@ -57,8 +57,10 @@ export function ValueList({ items }) {
 export function ActionRow({ children }) {
   return (
     <Row gap={spacing.sm} isWrapping>
-      {Children.map(children, child => (
-        <View style={styles.action}>{child}</View>
+      {Children.toArray(children).map(child => (
+        <View key={child.key} style={styles.action}>
+          {child}
+        </View>
       ))}
     </Row>
   );
