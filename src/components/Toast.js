@@ -9,8 +9,8 @@ import { Text } from './Text';
 
 const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 7000;
-// Clears a pinned footer or a floating button.
-const BOTTOM_CLEARANCE = sizes.control + spacing.xl;
+// Clears a floating button, or a pinned footer of two rows.
+const BOTTOM_CLEARANCE = 2 * (sizes.control + spacing.gutter);
 const TONE_ICONS = {
   success: 'check-circle',
   primary: 'information',
