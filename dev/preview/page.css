@@ -67,7 +67,7 @@ textarea:focus {
  * On a phone a covered screen keeps its layout. The browser build of react-native-screens sets
  * `display: none`, under which a virtualized list measures rows of no height and mounts them all.
  */
-[style='display: none;']:has(> [aria-hidden='true']) {
+[style='display: none;']:has(> [style*='visibility']) {
   display: flex !important;
   content-visibility: hidden;
 }
