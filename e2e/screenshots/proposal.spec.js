@@ -2,6 +2,7 @@ import { getPreview, openPreview } from '../support/estimateSteps';
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/navigation';
 import { drawPhotos } from '../support/phone';
+import { capturePdf } from '../support/screenshots';
 
 const PHOTO_COUNT = 4;
 
@@ -60,6 +61,7 @@ test('preview and send', async ({ page, phone, business, captureScreen }) => {
     PHOTO_COUNT - 1,
   );
   await captureScreen('preview');
+  await capturePdf(page, 'proposal-pdf');
 
   await getButton(page, 'Send').click();
   await captureScreen('preview-flags');

@@ -19,6 +19,11 @@ export async function savePdf(page) {
   return download.path();
 }
 
+/** Writes each page to `<outputPrefix>-<page number>.png`. */
+export function renderPages(path, outputPrefix) {
+  runTool('pdftoppm', ['-png', '-r', '100', path, outputPrefix]);
+}
+
 /** The text of each page, with each run of white space as one space. */
 export function readPages(path) {
   return runTool('pdftotext', ['-layout', path, '-'])

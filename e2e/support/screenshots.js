@@ -4,6 +4,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { BUILD_DIRECTORY } from './baseConfig';
+import { renderPages, savePdf } from './pdf';
 
 const OUTPUT_DIRECTORY = join(BUILD_DIRECTORY, 'screenshots');
 const STABLE_FRAME_COUNT = 10;
@@ -145,4 +146,9 @@ export async function captureScreen(page, name) {
     await saveStillFrame(page, `${name}-desktop`);
   }
   await page.setViewportSize(initialViewport);
+}
+
+/** Saves the PDF that the preview shows, and writes `build/screenshots/<name>-<page number>.png`. */
+export async function capturePdf(page, name) {
+  renderPages(await savePdf(page), join(OUTPUT_DIRECTORY, name));
 }

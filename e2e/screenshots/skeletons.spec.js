@@ -1,0 +1,48 @@
+import { expect, test } from '../support/fixtures';
+import { getButton, openSection } from '../support/navigation';
+import { seedSampleJobs } from './sampleJobs';
+
+// Runs in the page before the app. Leaves each query for a page of list records unanswered.
+function holdListQueries() {
+  let phone;
+  Object.defineProperty(window, 'phone', {
+    get: () => phone,
+    set(startedPhone) {
+      phone = startedPhone;
+      const { sqlite } = phone.device;
+      const { openDatabase } = sqlite;
+      sqlite.openDatabase = async name => {
+        const database = await openDatabase(name);
+        const query = (sql, params) =>
+          sql.includes('LIMIT')
+            ? new Promise(() => {})
+            : database.query(sql, params);
+        return { ...database, query };
+      };
+    },
+  });
+}
+
+test('screens that wait for the phone’s database', async ({
+  page,
+  phone,
+  business,
+  captureScreen,
+}) => {
+  const skeleton = page.getByRole('progressbar', { name: 'Loading' });
+  await seedSampleJobs(business);
+  await phone.launchApp(business.owner);
+  await openSection(page, 'Estimates');
+  await expect(getButton(page, /^Tom Becker/)).toBeVisible();
+  await page.addInitScript(holdListQueries);
+  await phone.restartApp();
+
+  await getButton(page, /^Marcus Oyelaran/).click();
+  await expect(skeleton).toBeInViewport();
+  await captureScreen('estimate-loading');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Estimates').click();
+  await expect(skeleton).toBeInViewport();
+  await captureScreen('estimates-loading');
+});
