@@ -2,7 +2,7 @@ import { expect, test } from '../support/fixtures';
 import { getButton, openSection } from '../support/navigation';
 import { seedSampleJobs } from './sampleJobs';
 
-// Runs in the page before the app. Leaves each query for a page of list records unanswered.
+// Runs in the page before the app. Leaves each query for a page of estimates unanswered.
 function holdListQueries() {
   let phone;
   Object.defineProperty(window, 'phone', {
@@ -14,7 +14,7 @@ function holdListQueries() {
       sqlite.openDatabase = async name => {
         const database = await openDatabase(name);
         const query = (sql, params) =>
-          sql.includes('LIMIT')
+          sql.includes('LIMIT') && params[0] === 'estimate'
             ? new Promise(() => {})
             : database.query(sql, params);
         return { ...database, query };
@@ -38,6 +38,7 @@ test('screens that wait for the phone’s database', async ({
   await phone.restartApp();
 
   await getButton(page, /^Marcus Oyelaran/).click();
+  await getButton(page, 'Open estimate').click();
   await expect(skeleton).toBeInViewport();
   await captureScreen('estimate-loading');
 
