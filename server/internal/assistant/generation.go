@@ -73,6 +73,9 @@ func (s *Service) startGeneration(tx *database.Tx, estimateID uuid.UUID, input a
 	if err != nil || knownCount > 0 {
 		return err
 	}
+	if err := checkNotCanceled(tx, input.GenerationID); err != nil {
+		return err
+	}
 	if err := s.checkCanGenerate(tx, draft); err != nil {
 		return err
 	}
@@ -154,8 +157,29 @@ func (s *Service) waitUntilFinished(ctx context.Context, ref generationRef) (*mo
 }
 
 // CancelGeneration cancels a generation that has not finished, and leaves a finished one as it is.
+// An unknown id gets not_found, but is remembered, because its generate request may still arrive.
 func (s *Service) CancelGeneration(ctx context.Context, businessID, id uuid.UUID) error {
+	err := s.DB.WriteBusiness(ctx, businessID, func(tx *database.Tx) error {
+		_, err := generationRef{businessID, id}.find(tx.DB)
+		if apperror.HasCode(err, apperror.NotFound) {
+			return tx.AddTombstones(model.EntityGeneration, id)
+		}
+		return err
+	})
+	if err != nil {
+		return err
+	}
 	return s.finishUnsuccessfully(ctx, generationRef{businessID, id}, model.GenerationCanceled, nil)
+}
+
+func checkNotCanceled(tx *database.Tx, id uuid.UUID) error {
+	var tombstoneCount int64
+	err := tx.Model(&model.Deletion{}).
+		Where("business_id = ? AND entity = ? AND id = ?", tx.Business.ID, model.EntityGeneration, id).Count(&tombstoneCount).Error
+	if err != nil || tombstoneCount == 0 {
+		return err
+	}
+	return apperror.New(apperror.GenerationCanceled, "generation %s was canceled before it started", id)
 }
 
 func (s *Service) finishUnsuccessfully(ctx context.Context, ref generationRef, status model.GenerationStatus, errorCode *string) error {

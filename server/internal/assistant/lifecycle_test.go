@@ -74,6 +74,16 @@ func TestCancelAbortsTheModelAndChangesNothing(t *testing.T) {
 	assert.Equal(t, []string{"Item 1"}, f.listDescriptions())
 }
 
+func TestCancelThatOvertakesItsGenerateRequestChangesNothing(t *testing.T) {
+	f := newFixture(t)
+	id := uuid.New()
+	f.owner.Post("/generations/"+id.String()+"/cancel", nil).RequireError(apperror.NotFound)
+
+	f.generate(id, model.MergeReplace).RequireError(apperror.GenerationCanceled)
+
+	assert.Equal(t, []string{"Item 1"}, f.listDescriptions())
+}
+
 func TestCancelLeavesAFinishedGeneration(t *testing.T) {
 	f := newFixture(t)
 	id := uuid.New()
