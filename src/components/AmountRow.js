@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radii, spacing } from '../theme';
 import { Icon } from './Icon';
@@ -21,7 +22,7 @@ const INFO_HIT_SLOP = { top: 10, bottom: 10 };
  * @param {keyof typeof VARIANTS} [props.variant] `payout` is the green band
  * @param {() => void} [props.onPress] adds an information icon
  */
-export function AmountRow({
+export const AmountRow = memo(function AmountRowView({
   label,
   amount,
   note,
@@ -60,7 +61,7 @@ export function AmountRow({
       </Text>
     </Container>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   row: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { getInitials } from '../domain/format';
 import { useColors } from '../theme';
@@ -8,7 +9,13 @@ import { Text } from './Text';
  * A person's initials, or a business's logo or monogram. Decorative.
  * @param {{name: string, source?: import('react-native').ImageSourcePropType, size?: number, isBusiness?: boolean}} props
  */
-export function Avatar({ name, source, size = 40, isBusiness = false, style }) {
+export const Avatar = memo(function AvatarView({
+  name,
+  source,
+  size = 40,
+  isBusiness = false,
+  style,
+}) {
   const colors = useColors();
   const businessFill = source ? colors.logoBackground : colors.monogram;
   return (
@@ -31,6 +38,6 @@ export function Avatar({ name, source, size = 40, isBusiness = false, style }) {
       )}
     </Circle>
   );
-}
+});
 
 const styles = StyleSheet.create({ image: { width: '78%', height: '78%' } });

@@ -1,10 +1,16 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getTintToken, radii, spacing, useColors } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** @param {{label: string, tone?: import('../theme/colors').Tone, icon?: string}} props */
-export function Badge({ label, tone = 'neutral', icon, style }) {
+export const Badge = memo(function BadgeView({
+  label,
+  tone = 'neutral',
+  icon,
+  style,
+}) {
   const backgroundColor = useColors()[getTintToken(tone)];
   return (
     <View style={[styles.badge, { backgroundColor }, style]}>
@@ -14,7 +20,7 @@ export function Badge({ label, tone = 'neutral', icon, style }) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

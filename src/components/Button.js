@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, useColors } from '../theme';
 import { Icon } from './Icon';
@@ -33,7 +34,7 @@ function getTokens(variant, isDisabled) {
  * @param {boolean} [props.isDisabled]
  * @param {string|null|false} [props.disabledReason] disables the button and is shown under it
  */
-export function Button({
+export const Button = memo(function ButtonView({
   title,
   variant = 'primary',
   icon,
@@ -83,7 +84,7 @@ export function Button({
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

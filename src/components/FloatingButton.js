@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radii, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
@@ -11,7 +12,11 @@ export const FLOATING_BUTTON_CLEARANCE = sizes.control + 2 * spacing.gutter;
  * Render it as the last child of a Screen with `isScrollable={false}`.
  * @param {{title: string, icon?: string, onPress: () => void}} props
  */
-export function FloatingButton({ title, icon = 'plus', onPress }) {
+export const FloatingButton = memo(function FloatingButtonView({
+  title,
+  icon = 'plus',
+  onPress,
+}) {
   const styles = useStyles();
   const bottom = useSafeAreaInsets().bottom + spacing.gutter;
   return (
@@ -26,7 +31,7 @@ export function FloatingButton({ title, icon = 'plus', onPress }) {
       </Text>
     </Touchable>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   button: {

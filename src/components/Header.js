@@ -1,4 +1,5 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radii, sizes, spacing } from '../theme';
@@ -38,7 +39,13 @@ export function HeaderSurface({ isRounded = true, style, children }) {
  * @param {{icon: string, label: string, onPress: () => void}} [props.action]
  * @param {import('react').ReactNode} [props.extension] content under the title; rounds the lower corners
  */
-export function Header({ title, leading = 'back', onBack, action, extension }) {
+export const Header = memo(function HeaderView({
+  title,
+  leading = 'back',
+  onBack,
+  action,
+  extension,
+}) {
   const styles = useStyles();
   const navigation = useNavigation();
   const goBack = onBack ?? (() => navigation.goBack());
@@ -72,7 +79,7 @@ export function Header({ title, leading = 'back', onBack, action, extension }) {
       {extension ? <View style={styles.extension}>{extension}</View> : null}
     </HeaderSurface>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   surface: { backgroundColor: colors.header },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { sizes } from '../theme';
 import { Icon } from './Icon';
@@ -11,7 +12,7 @@ import { Touchable } from './Touchable';
  * @param {string} [props.color] color token of a plain icon
  * @param {import('../theme/colors').Tone} [props.tone] draws the icon on a tinted disc
  */
-export function IconButton({
+export const IconButton = memo(function IconButtonView({
   icon,
   label,
   color = 'primary',
@@ -37,7 +38,7 @@ export function IconButton({
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,6 +1,6 @@
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { typography, useColors } from '../theme';
+import { makeStyles, typography } from '../theme';
 import { FontScaleLimit } from './FontScaleLimit';
 
 const LARGE_VARIANT_MAX_SCALE = { amount: 1.3, metric: 1.5 };
@@ -13,7 +13,7 @@ const LARGE_VARIANT_MAX_SCALE = { amount: 1.3, metric: 1.5 };
  * @param {'left'|'center'|'right'} [props.align]
  * @param {boolean} [props.isTabular] equal-width digits, for amounts in columns
  */
-export function Text({
+export const Text = memo(function TextView({
   variant = 'body',
   color = variant === 'caption' ? 'textMuted' : 'text',
   align,
@@ -21,7 +21,7 @@ export function Text({
   style,
   ...textProps
 }) {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   const maxScale = Math.min(
     useContext(FontScaleLimit),
     LARGE_VARIANT_MAX_SCALE[variant] ?? Infinity,
@@ -32,15 +32,25 @@ export function Text({
       style={[
         styles[variant],
         isTabular && styles.tabular,
-        { color: colors[color], textAlign: align },
+        colorStyles[color],
+        styles[align],
         style,
       ]}
       {...textProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...typography,
   tabular: { fontVariant: ['tabular-nums'] },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
 });
+
+const useColorStyles = makeStyles(({ colors }) =>
+  Object.fromEntries(
+    Object.entries(colors).map(([token, color]) => [token, { color }]),
+  ),
+);

@@ -71,7 +71,6 @@ export function TextField({
         <BareInput
           aria-label={label}
           aria-invalid={Boolean(error)}
-
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={[
