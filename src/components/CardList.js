@@ -8,6 +8,10 @@ import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 // FlashList's default keeps the first visible row in place, which hides rows that a filter adds above it.
 const NO_SCROLL_ANCHOR = { disabled: true };
 
+const DRAW_DISTANCE = 250;
+// A pooled row is off screen, but renders again with each change of `data`.
+const MAX_POOLED_ROW_COUNT = 1;
+
 const getRecordId = record => record.id;
 
 /**
@@ -19,6 +23,7 @@ const getRecordId = record => record.id;
  * @param {import('react').ReactNode} [props.header] scrolls with the rows
  * @param {import('react').ReactElement} [props.emptyState]
  * @param {boolean} [props.hasFloatingButton]
+ * @param {boolean} [props.drawsAhead] false draws only the visible rows
  */
 export function CardList({
   data,
@@ -26,6 +31,7 @@ export function CardList({
   header,
   emptyState,
   hasFloatingButton = false,
+  drawsAhead = true,
   ...listProps
 }) {
   const styles = useStyles();
@@ -54,6 +60,8 @@ export function CardList({
       data={data}
       renderItem={renderItem}
       keyExtractor={getRecordId}
+      drawDistance={drawsAhead ? DRAW_DISTANCE : 0}
+      maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
       ListHeaderComponent={
         header ? <View style={styles.header}>{header}</View> : null
       }

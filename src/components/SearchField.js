@@ -1,6 +1,6 @@
 import { startTransition, useOptimistic } from 'react';
 import { View } from 'react-native';
-import { makeStyles, radii, sizes, spacing } from '../theme';
+import { makeStyles, radii, sizes, spacing, useIsLargeText } from '../theme';
 import { BareInput } from './BareInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -13,6 +13,7 @@ export function SearchField({
   ...inputProps
 }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [text, showText] = useOptimistic(value);
 
   // Only the field renders with the keystroke; the results follow in an interruptible render.
@@ -29,8 +30,7 @@ export function SearchField({
       <BareInput
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
-
+        placeholder={isLargeText ? 'Search' : placeholder}
         value={text}
         onChangeText={changeText}
         autoCapitalize="none"

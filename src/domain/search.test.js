@@ -1,7 +1,7 @@
-import { createSearch, getClientSearchText } from './search';
+import { createSearch, createSearchText, getClientSearchText } from './search';
 
 const names = ['Vinyl plank, 20 mil', 'Install plank', 'José’s grout'];
-const search = createSearch(names, name => name);
+const search = createSearch(names, createSearchText);
 
 test('matches every word in any order and case', () => {
   expect(search(' PLANK  vinyl')).toEqual(['Vinyl plank, 20 mil']);
@@ -13,6 +13,10 @@ test('ignores accents', () => {
 
 test('returns every record for a blank query', () => {
   expect(search('  ')).toBe(names);
+});
+
+test('returns the same array for a longer query with the same matches', () => {
+  expect(search('pla')).toBe(search('plank'));
 });
 
 test.each(['(555) 010-0142', '555.010.0142', '5550100142', "o'brien"])(

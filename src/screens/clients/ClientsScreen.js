@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { Avatar } from '../../components/Avatar';
 import { EmptyState } from '../../components/EmptyState';
@@ -9,12 +9,10 @@ import { SearchableListScreen } from '../estimates/SearchableListScreen';
 
 export function ClientsScreen({ navigation }) {
   const clients = useSelector(selectClients);
-  const [query, setQuery] = useState('');
   const search = useMemo(
     () => createSearch(clients, getClientSearchText),
     [clients],
   );
-  const matches = useMemo(() => search(query), [query, search]);
   const openForm = () => navigation.navigate('ClientForm');
 
   const renderRow = useCallback(
@@ -36,10 +34,7 @@ export function ClientsScreen({ navigation }) {
     <SearchableListScreen
       title="Clients"
       searchPlaceholder="Search name, address or phone"
-      query={query}
-      onChangeQuery={setQuery}
-      onShowAll={() => setQuery('')}
-      records={matches}
+      search={search}
       renderRow={renderRow}
       createAction={
         clients.length > 0 && { label: 'New client', onPress: openForm }

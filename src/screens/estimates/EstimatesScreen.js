@@ -26,27 +26,20 @@ const renderRow = estimate => <EstimateRow estimate={estimate} />;
 
 export function EstimatesScreen({ navigation, route }) {
   const [filter, setFilter] = useState(route.params?.filter ?? 'all');
-  const [query, setQuery] = useState('');
   const hasEstimates = useSelector(state => selectEstimates(state).length > 0);
-  const estimates = useEstimateSearch(filter, query);
+  const search = useEstimateSearch(filter);
   const createAction = {
     label: 'New estimate',
     onPress: () => navigation.navigate('NewEstimate'),
   };
-
-  function showAll() {
-    setQuery('');
-    setFilter('all');
-  }
+  const clearFilter = () => setFilter('all');
 
   return (
     <SearchableListScreen
       title="Estimates"
       searchPlaceholder="Search client, job or number"
-      query={query}
-      onChangeQuery={setQuery}
-      onShowAll={showAll}
-      records={estimates}
+      search={search}
+      onClearFilters={clearFilter}
       renderRow={renderRow}
       createAction={hasEstimates && createAction}
       filters={
@@ -67,7 +60,7 @@ export function EstimatesScreen({ navigation, route }) {
             tone="neutral"
             title="Nothing here right now"
             message={EMPTY_FILTER_MESSAGES[filter]}
-            action={{ label: 'Show all', onPress: showAll }}
+            action={{ label: 'Show all', onPress: clearFilter }}
           />
         ) : (
           <EmptyState

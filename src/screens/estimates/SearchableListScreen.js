@@ -1,17 +1,9 @@
-import { useEffect, useRef } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { CardList } from '../../components/CardList';
+import { useEffect, useRef, useState } from 'react';
 import { NoResults } from '../../components/EmptyState';
 import { FloatingButton } from '../../components/FloatingButton';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { SkeletonRows } from '../../components/Skeleton';
-import { useAsyncAction } from '../../store/useAsyncAction';
-import { selectAreListsLoaded, synchronize } from '../../store/syncStatus';
-import { showErrorToast } from '../forms/showErrorToast';
-import { SyncBanner } from '../syncStatus/SyncBanner';
-
-const NO_RECORDS = [];
+import { SearchResults } from './SearchResults';
 
 /**
  * A drawer section that lists synced records: search, pull to refresh, and the loading and
@@ -20,72 +12,66 @@ const NO_RECORDS = [];
  * @param {object} props
  * @param {string} props.title
  * @param {string} props.searchPlaceholder
- * @param {string} props.query
- * @param {(query: string) => void} props.onChangeQuery
- * @param {() => void} props.onShowAll
- * @param {Array<{id: string}>} props.records those that match `query`
+ * @param {(query: string) => Array<{id: string}>} props.search made by `createSearch`
  * @param {(record: object) => import('react').ReactNode} props.renderRow
  * @param {import('react').ReactNode} [props.filters]
+ * @param {() => void} [props.onClearFilters]
  * @param {import('react').ReactElement} props.emptyState shown without records and without a query
  * @param {{label: string, onPress: () => void} | false} props.createAction the floating button
  */
 export function SearchableListScreen({
-  title,
   searchPlaceholder,
-  query,
-  onChangeQuery,
-  onShowAll,
-  records,
+  search,
   renderRow,
   filters,
+  onClearFilters,
   emptyState,
   createAction,
   ...screenProps
 }) {
-  const dispatch = useDispatch();
-  const isLoaded = useSelector(selectAreListsLoaded);
-  const refresh = useAsyncAction(() =>
-    dispatch(synchronize()).catch(showErrorToast),
-  );
+  const [query, setQuery] = useState('');
+  const [isTyping, setIsTyping] = useState(false);
   const listRef = useRef(null);
+  const records = search(query);
 
   useEffect(() => {
     listRef.current.scrollToTop();
   }, [query]);
 
-  const loadedEmptyState = query.trim() ? (
-    <NoResults query={query} onClear={onShowAll} />
-  ) : (
-    emptyState
-  );
+  function showAll() {
+    setQuery('');
+    onClearFilters?.();
+  }
+
   return (
     <Screen
-      title={title}
       leading="menu"
       isScrollable={false}
       extension={
         <SearchField
           placeholder={searchPlaceholder}
           value={query}
-          onChangeText={onChangeQuery}
+          onChangeText={setQuery}
+          onFocus={() => setIsTyping(true)}
+          onBlur={() => setIsTyping(false)}
         />
       }
       {...screenProps}
     >
-      <CardList
+      <SearchResults
         ref={listRef}
-        data={isLoaded ? records : NO_RECORDS}
+        records={records}
         renderRow={renderRow}
-        header={
-          <>
-            <SyncBanner />
-            {filters}
-          </>
+        filters={filters}
+        emptyState={
+          records.length === 0 && query.trim() ? (
+            <NoResults query={query} onClear={showAll} />
+          ) : (
+            emptyState
+          )
         }
-        emptyState={isLoaded ? loadedEmptyState : <SkeletonRows rowCount={6} />}
-        hasFloatingButton
-        refreshing={refresh.isPending}
-        onRefresh={refresh.run}
+        // Each key can replace every drawn row, and a drag closes the keyboard before it scrolls.
+        drawsAhead={!isTyping}
       />
       {createAction && (
         <FloatingButton

@@ -1,24 +1,28 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { createSearch } from '../../domain/search';
+import { createSearch, createSearchText } from '../../domain/search';
 import { ESTIMATE_FILTERS } from '../../domain/statuses';
 import { selectClients } from '../../store/clients';
 import { selectEstimates } from '../../store/estimates';
 import { selectPaymentRequestsByEstimateId } from '../../store/paymentRequests';
 
+/** Memoized, so that a live update indexes only the estimates that it changed. */
+const getSearchText = weakMapMemoize(({ number, title }, client) =>
+  createSearchText(number, title, client?.name, client?.jobAddress),
+);
+
 /**
- * Returns the estimates that pass `filter` and match `query` by client, address, job or number.
- * A keystroke only scans the prepared index.
+ * Returns a search by client, address, job or number over the estimates that pass `filter`.
  *
  * @param {keyof typeof ESTIMATE_FILTERS} filter
- * @param {string} query
  */
-export function useEstimateSearch(filter, query) {
+export function useEstimateSearch(filter) {
   const estimates = useSelector(selectEstimates);
   const clients = useSelector(selectClients);
   const requestsByEstimateId = useSelector(selectPaymentRequestsByEstimateId);
 
-  const search = useMemo(() => {
+  return useMemo(() => {
     const clientsById = new Map(clients.map(client => [client.id, client]));
     const filteredEstimates = estimates.filter(estimate =>
       ESTIMATE_FILTERS[filter].matches(
@@ -26,11 +30,8 @@ export function useEstimateSearch(filter, query) {
         requestsByEstimateId[estimate.id] ?? [],
       ),
     );
-    return createSearch(filteredEstimates, ({ number, title, clientId }) => {
-      const client = clientsById.get(clientId);
-      return [number, title, client?.name, client?.jobAddress].join(' ');
-    });
+    return createSearch(filteredEstimates, estimate =>
+      getSearchText(estimate, clientsById.get(estimate.clientId)),
+    );
   }, [clients, estimates, filter, requestsByEstimateId]);
-
-  return useMemo(() => search(query), [query, search]);
 }

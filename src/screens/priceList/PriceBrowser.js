@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { formatMoney } from '../../domain/format';
 import { formatPerUnit, listCategories } from '../../domain/prices';
-import { createSearch } from '../../domain/search';
+import { createSearch, createSearchText } from '../../domain/search';
 import { selectPriceItems } from '../../store/priceItems';
 import { SearchableListScreen } from '../estimates/SearchableListScreen';
 
@@ -22,13 +22,8 @@ const ALL_CATEGORIES = { value: '', label: 'All' };
 export function PriceBrowser({ onSelect, ...screenProps }) {
   const navigation = useNavigation();
   const priceItems = useSelector(selectPriceItems);
-  const [query, setQuery] = useState('');
   const [selectedCategory, setSelectedCategory] = useState('');
   const categories = useMemo(() => listCategories(priceItems), [priceItems]);
-  const search = useMemo(
-    () => createSearch(priceItems, item => `${item.name} ${item.category}`),
-    [priceItems],
-  );
   const renderRow = useCallback(
     priceItem => <PriceRow priceItem={priceItem} onSelect={onSelect} />,
     [onSelect],
@@ -38,21 +33,22 @@ export function PriceBrowser({ onSelect, ...screenProps }) {
   const category = categories.includes(selectedCategory)
     ? selectedCategory
     : '';
-
-  function clearFilters() {
-    setQuery('');
-    setSelectedCategory('');
-  }
+  const search = useMemo(
+    () =>
+      createSearch(
+        priceItems.filter(
+          item => category === '' || item.category === category,
+        ),
+        item => createSearchText(item.name, item.category),
+      ),
+    [category, priceItems],
+  );
 
   return (
     <SearchableListScreen
       searchPlaceholder="Search prices"
-      query={query}
-      onChangeQuery={setQuery}
-      onShowAll={clearFilters}
-      records={search(query).filter(
-        item => category === '' || item.category === category,
-      )}
+      search={search}
+      onClearFilters={() => setSelectedCategory('')}
       renderRow={renderRow}
       filters={
         categories.length > 0 && (
