@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/Chip';
@@ -45,6 +46,28 @@ function getAmountWarning(quote, { isDeposit, total, remainingAmount }) {
     : undefined;
 }
 
+const AmountKindControl = memo(function AmountKindControlView({
+  value,
+  isBalance,
+  onChange,
+}) {
+  return (
+    <SegmentedControl
+      label="Amount to request"
+      options={[
+        {
+          value: 'full',
+          label: getAmountLabel({ amountKind: 'full', isBalance }),
+        },
+        { value: 'deposit', label: 'Deposit' },
+        { value: 'fixed', label: 'Fixed amount' },
+      ]}
+      value={value}
+      onChange={amountKind => onChange('amountKind', amountKind)}
+    />
+  );
+});
+
 function AmountSummary({ quote, estimate, isBalance }) {
   const { width, fontScale } = useWindowDimensions();
   const amount = formatFigure(quote.baseAmount);
@@ -84,7 +107,7 @@ function AmountSummary({ quote, estimate, isBalance }) {
  * @param {object} props.estimate
  * @param {number} props.remainingAmount
  */
-export function AmountCard({
+export const AmountCard = memo(function AmountCardView({
   values,
   onChange,
   quote,
@@ -113,18 +136,10 @@ export function AmountCard({
 
   return (
     <Card style={styles.card}>
-      <SegmentedControl
-        label="Amount to request"
-        options={[
-          {
-            value: 'full',
-            label: getAmountLabel({ amountKind: 'full', isBalance }),
-          },
-          { value: 'deposit', label: 'Deposit' },
-          { value: 'fixed', label: 'Fixed amount' },
-        ]}
+      <AmountKindControl
         value={values.amountKind}
-        onChange={amountKind => onChange('amountKind', amountKind)}
+        isBalance={isBalance}
+        onChange={onChange}
       />
       {isFixed ? (
         <TextField
@@ -170,7 +185,7 @@ export function AmountCard({
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: spacing.gap, gap: spacing.sm },

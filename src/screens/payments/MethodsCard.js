@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RowsCard } from '../../components/Card';
 import { CheckboxRow } from '../../components/CheckboxRow';
@@ -12,6 +13,15 @@ function describeBankFee(fee) {
   return `You pay a ${formatMoney(fee.feeAmount)} fee and get ${formatMoney(fee.netPayout)}`;
 }
 
+const MethodRow = memo(function MethodRowView({ name, onChange, ...rowProps }) {
+  return (
+    <CheckboxRow
+      onChange={isAllowed => onChange(name, isAllowed)}
+      {...rowProps}
+    />
+  );
+});
+
 /**
  * The allowed methods, each with what it costs. The first allowed one is shown in full.
  *
@@ -21,7 +31,12 @@ function describeBankFee(fee) {
  * @param {(name: string, isAllowed: boolean) => void} props.onChange
  * @param {() => void} props.onExplainFee
  */
-export function MethodsCard({ quote, amountLabel, onChange, onExplainFee }) {
+export const MethodsCard = memo(function MethodsCardView({
+  quote,
+  amountLabel,
+  onChange,
+  onExplainFee,
+}) {
   const { methods, feePayer, feeBreakdowns } = quote;
   const isCardAllowed = methods.includes('card');
   const isBankDebitAllowed = methods.includes('bank_debit');
@@ -33,13 +48,14 @@ export function MethodsCard({ quote, amountLabel, onChange, onExplainFee }) {
   return (
     <RowsCard>
       <View>
-        <CheckboxRow
+        <MethodRow
+          name="isCardAllowed"
           icon="credit-card-outline"
           title={
             isCardAllowed && feePayer === 'client' ? 'Credit card' : 'Card'
           }
           isChecked={isCardAllowed}
-          onChange={isAllowed => onChange('isCardAllowed', isAllowed)}
+          onChange={onChange}
         />
         {isCardAllowed && (
           <Column gap={spacing.sm} style={styles.figures}>
@@ -60,12 +76,13 @@ export function MethodsCard({ quote, amountLabel, onChange, onExplainFee }) {
         )}
       </View>
       <View>
-        <CheckboxRow
+        <MethodRow
+          name="isBankDebitAllowed"
           icon="bank-outline"
           title="Bank debit"
           subtitle={isCardAllowed && bankFee && describeBankFee(bankFee)}
           isChecked={isBankDebitAllowed}
-          onChange={isAllowed => onChange('isBankDebitAllowed', isAllowed)}
+          onChange={onChange}
         />
         {isBankDebitAllowed && !isCardAllowed && (
           <View style={styles.figures}>
@@ -80,7 +97,7 @@ export function MethodsCard({ quote, amountLabel, onChange, onExplainFee }) {
       </View>
     </RowsCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   figures: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gap },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Notice } from '../../components/Notice';
 import { formatMoney } from '../../domain/format';
 
@@ -15,7 +15,7 @@ const POLICY_CHANGE_MESSAGES = {
  *
  * @param {{business: object, remainingAmount: number, isOwner: boolean, isFeeUndisclosed: boolean}} props
  */
-export function RequestNotices({
+export const RequestNotices = memo(function RequestNoticesView({
   business,
   remainingAmount,
   isOwner,
@@ -71,4 +71,4 @@ export function RequestNotices({
       )}
     </>
   );
-}
+});

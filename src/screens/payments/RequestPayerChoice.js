@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { RadioCard } from '../../components/RadioCard';
@@ -16,9 +17,14 @@ const PAYER_TITLES = { contractor: 'I do', client: 'My client' };
  * @param {import('../../domain/paymentQuote').PaymentQuote} props.quote
  * @param {import('../../domain/fees').FeeRates} props.rates
  * @param {boolean} props.isLocked
- * @param {(feePayer: import('../../domain/fees').FeePayer) => void} props.onChange
+ * @param {(name: 'feePayer', value: import('../../domain/fees').FeePayer) => void} props.onChange
  */
-export function RequestPayerChoice({ quote, rates, isLocked, onChange }) {
+export const RequestPayerChoice = memo(function RequestPayerChoiceView({
+  quote,
+  rates,
+  isLocked,
+  onChange,
+}) {
   const isLargeText = useIsLargeText();
   const getNetPayout = feePayer =>
     quote.amountError
@@ -44,7 +50,7 @@ export function RequestPayerChoice({ quote, rates, isLocked, onChange }) {
             isCompact
             isSelected={feePayer === quote.feePayer}
             isDisabled={isLocked}
-            onPress={() => onChange(feePayer)}
+            onPress={() => onChange('feePayer', feePayer)}
             style={!isLargeText && styles.flexible}
           >
             <Text variant="caption">
@@ -66,6 +72,6 @@ export function RequestPayerChoice({ quote, rates, isLocked, onChange }) {
       )}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({ flexible: { flex: 1 } });

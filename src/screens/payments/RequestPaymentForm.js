@@ -1,9 +1,12 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { Screen } from '../../components/Screen';
-import { findFeeBreakdown, isFeePassedOn } from '../../domain/fees';
-import { createPaymentQuote } from '../../domain/paymentQuote';
+import {
+  areFeeBreakdownsEqual,
+  findFeeBreakdown,
+  isFeePassedOn,
+} from '../../domain/fees';
 import { getAmountLabel } from '../../domain/payments';
 import { selectIsOwner } from '../../store/session';
 import { useFormDraft } from '../../store/useFormDraft';
@@ -15,8 +18,17 @@ import { RequestNotices } from './RequestNotices';
 import { RequestPayerChoice } from './RequestPayerChoice';
 import { SendRequestFooter } from './SendRequestFooter';
 import { UndisclosedFeeSheet } from './UndisclosedFeeSheet';
+import { useLocalQuote } from './useLocalQuote';
 import { useSendRequest } from './useSendRequest';
 import { useServerPreview } from './useServerPreview';
+
+/** Figures of the server's that differ replace the phone's, so what is shown is what is requested. */
+function applyPreview(quote, preview) {
+  return !preview ||
+    areFeeBreakdownsEqual(preview.feeBreakdowns, quote.feeBreakdowns)
+    ? quote
+    : { ...quote, ...preview };
+}
 
 function getDisabledReason({ business, quote, needsOwner }) {
   if (!business.payoutReady) {
@@ -51,12 +63,13 @@ export function RequestPaymentForm({
   const offlineReason = useOfflineReason();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
+  const explainFee = useCallback(() => setOpenSheet('explanation'), []);
 
   const form = useForm({ defaultValues });
   const values = useWatch({ control: form.control });
   const { clearDraft } = useFormDraft(draftKey, form);
 
-  const localQuote = createPaymentQuote(values, {
+  const localQuote = useLocalQuote(values, {
     estimate,
     business,
     remainingAmount,
@@ -66,8 +79,7 @@ export function RequestPaymentForm({
     remainingAmount,
     isEnabled: business.payoutReady,
   });
-  // The server's figures replace the phone's, so what is shown is what is requested.
-  const quote = { ...localQuote, ...serverPreview.preview };
+  const quote = applyPreview(localQuote, serverPreview.preview);
   const cardFee = findFeeBreakdown(quote.feeBreakdowns, 'credit_card');
   const isFeeUndisclosed =
     isFeePassedOn(quote.feeBreakdowns) && !estimate.feeDisclosed;
@@ -80,10 +92,15 @@ export function RequestPaymentForm({
     onPreviewChanged: serverPreview.refresh,
   });
 
-  function changeValue(name, value) {
-    sending.clearError();
-    form.setValue(name, value, { shouldDirty: true });
-  }
+  const { clearError } = sending;
+  const { setValue } = form;
+  const changeValue = useCallback(
+    (name, value) => {
+      clearError();
+      setValue(name, value, { shouldDirty: true });
+    },
+    [clearError, setValue],
+  );
 
   function send() {
     closeSheet();
@@ -132,7 +149,7 @@ export function RequestPaymentForm({
           quote={quote}
           rates={business}
           isLocked={!isOwner}
-          onChange={feePayer => changeValue('feePayer', feePayer)}
+          onChange={changeValue}
         />
       )}
       <MethodsCard
@@ -142,7 +159,7 @@ export function RequestPaymentForm({
           isBalance: remainingAmount < estimate.total,
         })}
         onChange={changeValue}
-        onExplainFee={() => setOpenSheet('explanation')}
+        onExplainFee={explainFee}
       />
       {cardFee && (
         <>

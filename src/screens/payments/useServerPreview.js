@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { areFeeBreakdownsEqual } from '../../domain/fees';
 import { previewPaymentRequest } from '../../store/paymentRequests';
@@ -25,7 +25,7 @@ async function fetchPreview(dispatch, { quote, remainingAmount }) {
  * The server's preview of `quote`. It is dropped as soon as the quote or the balance changes,
  * so it never describes anything but what is on screen.
  *
- * @param {import('../../domain/paymentQuote').PaymentQuote} quote
+ * @param {import('../../domain/paymentQuote').PaymentQuote} quote From `useLocalQuote`.
  * @param {{remainingAmount: number, isEnabled: boolean}} options
  * @returns {{preview?: object, error?: Error, refresh: () => void}}
  */
@@ -35,33 +35,33 @@ export function useServerPreview(quote, { remainingAmount, isEnabled }) {
   const [attempt, setAttempt] = useState(0);
   const [result, setResult] = useState({});
   const delayMs = useRef(0);
-  const key =
-    isEnabled && isOnline && quote.input
-      ? JSON.stringify({ quote, remainingAmount, attempt })
-      : null;
+  const canPreview = isEnabled && isOnline && Boolean(quote.input);
+  const query = useMemo(
+    () => (canPreview ? { quote, remainingAmount, attempt } : null),
+    [attempt, canPreview, quote, remainingAmount],
+  );
 
   useEffect(() => {
-    if (!key) {
+    if (!query) {
       return undefined;
     }
     let isCurrent = true;
     const timer = setTimeout(async () => {
-      const outcome = await fetchPreview(dispatch, JSON.parse(key)).then(
+      const outcome = await fetchPreview(dispatch, query).then(
         preview => ({ preview }),
         error => ({ error }),
       );
       if (isCurrent) {
-        setResult({ key, ...outcome });
+        setResult({ query, ...outcome });
       }
     }, delayMs.current);
     delayMs.current = DEBOUNCE_MS;
     return () => {
       isCurrent = false;
       clearTimeout(timer);
-      setResult(previous => (previous.key ? {} : previous));
     };
-  }, [dispatch, key]);
+  }, [dispatch, query]);
 
-  const { preview, error } = result.key === key ? result : {};
+  const { preview, error } = result.query === query ? result : {};
   return { preview, error, refresh: () => setAttempt(attempt + 1) };
 }
