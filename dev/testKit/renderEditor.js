@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native';
 import { MemoryApi } from '../memoryApi/MemoryApi';
 import { renderApp } from './renderApp';
 import { findButton } from './userActions';
@@ -21,4 +22,10 @@ export async function renderEditor({
 /** The button of the line item whose description starts with `description`. */
 export function findLine(description) {
   return findButton(new RegExp(`^${description}`));
+}
+
+export async function runScreenReaderAction(description, actionName) {
+  fireEvent(await findLine(description), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
 }

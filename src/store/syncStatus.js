@@ -10,6 +10,8 @@ import { runInWorkspace } from './thunkHelpers';
 
 export const selectIsOnline = state => state.sync.isOnline;
 
+export const selectIsForeground = state => state.sync.isForeground;
+
 /** Clients, estimates, payment requests and price items load after Home is shown. */
 export const selectAreListsLoaded = state => state.sync.areListsLoaded;
 

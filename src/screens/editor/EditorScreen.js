@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { Screen } from '../../components/Screen';
 import { formatEstimateName } from '../../domain/format';
-import { applyDiscountAndTax } from '../../domain/totals';
 import { selectEstimate } from '../../store/estimates';
 import { EstimateActionsSheet } from '../estimateDetail/EstimateActionsSheet';
 import { GenerationRunningNotice } from '../generating/GenerationRunningNotice';
@@ -31,26 +30,31 @@ function Editor({ estimateId }) {
   const navigation = useNavigation();
   const scrollRef = useAnimatedRef();
   const estimate = useSelector(state => selectEstimate(state, estimateId));
-  const totals = applyDiscountAndTax(estimate.subtotal, estimate);
-  const adjustments = useAdjustments(estimate, totals.subtotal);
+  const adjustments = useAdjustments(estimate);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const menuAction = useMemo(
+    () => ({
+      icon: 'dots-horizontal',
+      label: 'More actions',
+      onPress: () => setIsMenuVisible(true),
+    }),
+    [],
+  );
+  const openPreview = useCallback(
+    () => navigation.navigate('ProposalPreview', { estimateId }),
+    [estimateId, navigation],
+  );
 
   return (
     <Screen
       title={formatEstimateName(estimate)}
-      action={{
-        icon: 'dots-horizontal',
-        label: 'More actions',
-        onPress: () => setIsMenuVisible(true),
-      }}
+      action={menuAction}
       scrollRef={scrollRef}
       footer={
         <TotalsFooter
-          totals={totals}
+          totals={adjustments.totals}
           disabledReason={adjustments.blockingReason}
-          onPreview={() =>
-            navigation.navigate('ProposalPreview', { estimateId })
-          }
+          onPreview={openPreview}
         />
       }
     >

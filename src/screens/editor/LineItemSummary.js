@@ -15,7 +15,8 @@ import { selectPriceLookup } from '../priceList/selectPriceLookup';
 
 /** A line's description, amount and factors, with the source of its quantity and a differing list price. */
 export function LineItemSummary({ lineItem }) {
-  const priceItem = useSelector(state => selectPriceLookup(state)(lineItem));
+  const findPriceItem = useSelector(selectPriceLookup);
+  const priceItem = findPriceItem(lineItem);
   return (
     <>
       <Row align="flex-start" stacksOnLargeText>

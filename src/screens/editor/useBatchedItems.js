@@ -1,9 +1,9 @@
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 
 const BATCH_SIZE = 20;
 
 /**
- * Returns a prefix of `items` that grows by one batch a frame until it is whole. A sortable list
+ * Returns a prefix of `items` that grows by one interruptible render at a time. A sortable list
  * is not virtualized, and mounting hundreds of rows at once would hold up the screen's opening.
  */
 export function useBatchedItems(items) {
@@ -13,7 +13,7 @@ export function useBatchedItems(items) {
   useEffect(() => {
     if (hasMore) {
       const frame = requestAnimationFrame(() =>
-        setMaxCount(maxCount + BATCH_SIZE),
+        startTransition(() => setMaxCount(maxCount + BATCH_SIZE)),
       );
       return () => cancelAnimationFrame(frame);
     }
