@@ -1,4 +1,5 @@
 import { addLineItem, launchEditor } from '../support/editorSteps';
+import { openEstimate } from '../support/estimateSteps';
 import { expect, test } from '../support/fixtures';
 import {
   getButton,
@@ -53,14 +54,7 @@ test('failed changes', async ({ page, phone, business, captureScreen }) => {
   await expect(page.getByText('Can’t sync yet.')).toBeVisible();
   await captureScreen('sync-server-down');
 
-  await business.pushChanges([
-    {
-      entity: 'estimate',
-      id: draft.id,
-      operation: 'delete',
-      baseFields: { status: 'draft', version: 1 },
-    },
-  ]);
+  await business.deleteDraft(draft);
   await page.unroute('**/sync');
   await phone.restartApp();
   await expect(getButton(page, /didn’t sync/)).toBeVisible();
@@ -73,6 +67,33 @@ test('failed changes', async ({ page, phone, business, captureScreen }) => {
   await pressInSheet(page, 'Discard');
   await expect(getButton(page, 'Discard change')).toBeVisible();
   await captureScreen('sync-discard');
+});
+
+test('files that a new draft cannot take', async ({
+  page,
+  phone,
+  business,
+  captureScreen,
+}) => {
+  const draft = await business.createDraft();
+  const estimateId = draft.id;
+  await business.createRecords('capture', [
+    { estimateId, kind: 'photo' },
+    { estimateId, kind: 'document' },
+    { estimateId, kind: 'voice', durationSec: 9, transcript: 'Two closets.' },
+  ]);
+  await phone.launchApp(business.owner);
+  await openEstimate(page, draft);
+  await phone.setOnline(false);
+  await addLineItem(page, TRIM);
+  await business.deleteDraft(draft);
+
+  await phone.restartApp();
+  await phone.setOnline(true);
+  await getButton(page, /didn’t sync/).click();
+  await pressInSheet(page, 'Save as a new draft');
+  await expect(page.getByText('3 files can’t be copied.')).toBeVisible();
+  await captureScreen('sync-unavailable-files');
 });
 
 test('held deletion', async ({ page, phone, business, captureScreen }) => {

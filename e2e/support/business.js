@@ -131,6 +131,13 @@ export class Business {
     return { ...(await this.getEstimate(id)), client };
   }
 
+  deleteDraft({ id, version }) {
+    const baseFields = { status: 'draft', version };
+    return this.pushChanges([
+      { entity: 'estimate', id, operation: 'delete', baseFields },
+    ]);
+  }
+
   async createSentEstimate(options) {
     return this.sendDraft(await this.createDraft(options));
   }

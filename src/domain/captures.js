@@ -13,6 +13,11 @@ export const CAPTURE_NOUNS = {
   measure: 'measurement',
 };
 
+/** Whether the content of `capture` is an image or audio file. */
+export function isFileCapture({ kind }) {
+  return kind === 'photo' || kind === 'document' || kind === 'voice';
+}
+
 /** @param {object[]} captures @param {string} kind @returns {object[]} */
 export function filterCapturesByKind(captures, kind) {
   return captures.filter(capture => capture.kind === kind);

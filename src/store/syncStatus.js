@@ -1,6 +1,7 @@
 import {
   discardFailure,
   dismissOverwrites,
+  downloadFailureFiles,
   restoreOverwrite,
   retryFailure,
   saveFailureAsNew,
@@ -57,6 +58,12 @@ export const retryFailedChanges = failureId =>
 
 export const discardFailedChanges = failureId =>
   runInWorkspace(({ replica }) => discardFailure(replica, failureId));
+
+/** Resolves the captures whose file `saveFailedChangesAsNew` would omit. */
+export const downloadFailedChangeFiles = failureId =>
+  runInWorkspace(({ replica, mediaFiles }) =>
+    downloadFailureFiles(replica, mediaFiles, failureId),
+  );
 
 /** Resolves the id of the new draft or record. */
 export const saveFailedChangesAsNew = failureId =>

@@ -1,4 +1,5 @@
 // What the user can do about a failure or an overwritten field.
+import { isFileCapture } from '../domain/captures';
 import { isUpload, requeueChange } from './changes';
 import {
   copyCapture,
@@ -9,10 +10,14 @@ import {
 import { applyEdits } from './edits';
 import { isPartOfFailure, listFailures, removeFailure } from './failures';
 
+function findFailure(view, failureId) {
+  return listFailures(view).find(({ id }) => id === failureId);
+}
+
 /** Does nothing if the failure is already resolved, as after a second tap. */
 function resolveFailure(replica, failureId, buildChanges) {
   return replica.commit(async view => {
-    const failure = listFailures(view).find(({ id }) => id === failureId);
+    const failure = findFailure(view, failureId);
     return failure ? { changes: await buildChanges(view, failure) } : {};
   });
 }
@@ -70,25 +75,41 @@ async function copyFailedRecord(view, mediaFiles, { entity, record }) {
   }
 }
 
-/** A file that cannot be downloaded is left out of the copy, and stays with the sent estimate. */
-async function downloadCaptureFiles(view, mediaFiles, failureId) {
-  const failure = listFailures(view).find(({ id }) => id === failureId);
-  if (failure?.reason === 'estimateSent') {
-    await Promise.allSettled(
-      listLocalChildren(view, 'capture', failure.recordId).map(capture =>
-        mediaFiles.getCaptureUri(capture),
-      ),
-    );
+function listFailedCaptures(view, { entity, record, recordId }) {
+  if (entity === 'estimate') {
+    return listLocalChildren(view, 'capture', recordId);
   }
+  return entity === 'capture' ? [record] : [];
 }
 
 /**
- * Keeps the user's version of a record that was sent or deleted meanwhile, as a new record.
+ * Downloads the files that `saveFailureAsNew` would copy, and that are not on this phone.
+ *
+ * @returns {Promise<object[]>} The captures whose file is still unavailable.
+ */
+export async function downloadFailureFiles({ view }, mediaFiles, failureId) {
+  const failure = findFailure(view, failureId);
+  const captures = failure
+    ? listFailedCaptures(view, failure).filter(isFileCapture)
+    : [];
+  const uris = await Promise.all(
+    captures.map(capture =>
+      mediaFiles
+        .getCaptureUri(capture, view.getChanges(capture.id).find(isUpload))
+        .catch(() => null),
+    ),
+  );
+  return captures.filter((_, index) => !uris[index]);
+}
+
+/**
+ * Keeps the user's version of a record that was sent or deleted meanwhile, as a new record. Of a
+ * capture that `downloadFailureFiles` reports, only the transcript is kept: ask the user first.
  *
  * @returns {Promise<string | undefined>} The new record's id.
  */
 export async function saveFailureAsNew(replica, mediaFiles, failureId) {
-  await downloadCaptureFiles(replica.view, mediaFiles, failureId);
+  await downloadFailureFiles(replica, mediaFiles, failureId);
   let newId;
   await resolveFailure(replica, failureId, async (view, failure) => {
     const edits = await copyFailedRecord(view, mediaFiles, failure);

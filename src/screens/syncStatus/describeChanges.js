@@ -158,3 +158,35 @@ export function listFailedValues(failure, state) {
       ]
     : values;
 }
+
+/** Why the files of `captures` cannot be copied, and whether they are lost. */
+export function describeUnavailableFiles({ reason }, captures) {
+  const isOriginalKept =
+    reason === 'estimateSent' || reason === 'clientDeleted';
+  if (!isOriginalKept) {
+    return 'Not on this phone, and deleted from the server.';
+  }
+  return captures.some(({ mediaPath }) => mediaPath)
+    ? 'The download failed. Try again with a better connection, or open the original estimate later.'
+    : 'Not on this phone, and not uploaded.';
+}
+
+/** @returns {{label: string, value: string}[]} `captures`, one a line, by what a copy keeps of them. */
+export function listUnavailableFiles(captures, state) {
+  const { timeZone } = selectBusiness(state);
+  const describeCaptures = hasTranscript =>
+    captures
+      .filter(({ transcript }) => Boolean(transcript) === hasTranscript)
+      .map(
+        ({ kind, createdAt }) =>
+          `${KINDS[kind].label} · ${formatTimestamp(createdAt, timeZone)}`,
+      )
+      .join('\n');
+  return [
+    { label: 'Left out', value: describeCaptures(false) },
+    {
+      label: 'Transcript kept as a note, without the audio',
+      value: describeCaptures(true),
+    },
+  ].filter(({ value }) => value);
+}
