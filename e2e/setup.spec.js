@@ -7,15 +7,19 @@ import {
   submitBusinessSetup,
 } from './support/navigation';
 
+async function pickLogo(page, phone) {
+  await getButton(page, /^Add your logo/).click();
+  await phone.pickPhotos(() => pressInSheet(page, 'Choose from library'));
+  await expect(getButton(page, /^Change logo/)).toBeVisible();
+}
+
 test('Business Setup stores every field and the logo', async ({
   page,
   phone,
   newAccount,
 }) => {
   await phone.launchApp(newAccount);
-  await getButton(page, /^Add your logo/).click();
-  await phone.pickPhotos(() => pressInSheet(page, 'Choose from library'));
-  await expect(getButton(page, /^Change logo/)).toBeVisible();
+  await pickLogo(page, phone);
   await getField(page, 'License number').fill(' CCB 884120 ');
   await getField(page, 'Default tax rate').fill('8.25%');
   await getField(page, 'Terms').fill('Half is due up front.');
@@ -47,6 +51,22 @@ test('text typed in Business Setup survives a restart', async ({
   await phone.restartApp();
 
   await expect(getField(page, 'Business name')).toHaveValue('Alder Floor');
+});
+
+test('a logo picked in Business Setup survives a restart', async ({
+  page,
+  phone,
+  newAccount,
+}) => {
+  await phone.launchApp(newAccount);
+  await pickLogo(page, phone);
+
+  await phone.restartApp();
+  await submitBusinessSetup(page);
+
+  await expect(getHeading(page, 'Payouts')).toBeVisible();
+  const { business } = await newAccount.callApi('GET', '/sync?since=0');
+  expect(business.logoPath).toEqual(expect.any(String));
 });
 
 test('finishing payout onboarding in the web view leads to Home', async ({

@@ -1,5 +1,6 @@
 import { normalizeEmail } from '../domain/parse';
 import { endSession, enterAccount, updateAccount } from './sessionLifecycle';
+import { clearSetupDrafts } from './setupDrafts';
 import { runOnline } from './thunkHelpers';
 
 /** @returns {'restoring' | 'signedOut' | 'needsBusiness' | 'firstSync' | 'ready'} */
@@ -67,12 +68,12 @@ function ignoreRepeatedRequest(error) {
 
 const enterBusiness =
   sessionFields =>
-  async (dispatch, getState, { api, setupDrafts }) => {
+  async (dispatch, getState, { api }) => {
     const account = await api.getAccount();
     await dispatch(
       updateAccount(account, { shouldAwaitSync: true, ...sessionFields }),
     );
-    await setupDrafts.clear();
+    await dispatch(clearSetupDrafts());
   };
 
 export const acceptInvitation = id => async dispatch => {

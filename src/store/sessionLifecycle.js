@@ -2,6 +2,7 @@
 import { CodedError, isMembershipError } from '../api/CodedError';
 import { isEqualValue } from '../sync/fields';
 import { FormDrafts } from './FormDrafts';
+import { clearSetupDrafts } from './setupDrafts';
 import { sessionChanged } from './slices/session';
 import { syncStatusChanged } from './slices/sync';
 import { closeWorkspace, deleteWorkspace, openWorkspace } from './workspace';
@@ -169,7 +170,7 @@ export const endSession = () => (dispatch, getState, services) =>
     const { account } = getState().session;
     await keychain.clearToken();
     services.http.token = null;
-    await services.setupDrafts.clear();
+    await dispatch(clearSetupDrafts());
     dispatch(
       sessionChanged({
         phase: 'signedOut',

@@ -8,7 +8,9 @@ import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { useAsyncAction } from '../../store/useAsyncAction';
 import { getDeviceTimeZone } from '../../domain/dates';
+import { useDevice } from '../../store/deviceContext';
 import { createBusiness, selectAccount } from '../../store/session';
+import { getSetupLogo, saveSetupLogo } from '../../store/setupDrafts';
 import { useFormDraft } from '../../store/useFormDraft';
 import { spacing } from '../../theme';
 import { FeePayerChoice } from '../feePolicy/FeePayerChoice';
@@ -24,19 +26,33 @@ import { useAccountMenu } from './useAccountMenu';
 
 export function BusinessSetupScreen({ navigation }) {
   const dispatch = useDispatch();
+  const { files } = useDevice();
   const account = useSelector(selectAccount);
   const accountMenu = useAccountMenu();
   const [isFirstScreen] = useState(() => !navigation.canGoBack());
-  const [logo, setLogo] = useState(null);
   const form = useForm({
-    defaultValues: { ...getBusinessFormValues(), feePayer: 'contractor' },
+    defaultValues: {
+      ...getBusinessFormValues(),
+      feePayer: 'contractor',
+      logoPath: null,
+    },
   });
-  const { clearDraft } = useFormDraft('business:new', form);
   const name = useWatch({ control: form.control, name: 'name' });
   const { field: feePayer } = useController({
     control: form.control,
     name: 'feePayer',
   });
+  const { field: logoPath } = useController({
+    control: form.control,
+    name: 'logoPath',
+  });
+  // After the hooks that watch fields: they miss a draft restored before they subscribe.
+  const { clearDraft } = useFormDraft('business:new', form);
+  const logo = getSetupLogo(files, logoPath.value);
+
+  async function changeLogo(file) {
+    logoPath.onChange(file && (await dispatch(saveSetupLogo(file))));
+  }
 
   const creation = useAsyncAction(async values => {
     const fields = {
@@ -67,7 +83,7 @@ export function BusinessSetupScreen({ navigation }) {
       }
       footer={<SaveButton title="Continue" form={form} action={creation} />}
     >
-      <LogoPicker businessName={name} uri={logo?.uri} onChange={setLogo} />
+      <LogoPicker businessName={name} uri={logo?.uri} onChange={changeLogo} />
       <BusinessContactFields form={form} />
       <View style={styles.feePolicy}>
         <FeePayerChoice

@@ -1,7 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { MemoryApi } from '../../../dev/memoryApi/MemoryApi';
 import { renderApp } from '../../../dev/testKit/renderApp';
-import { typeInto, pressButton } from '../../../dev/testKit/userActions';
+import {
+  findButton,
+  pressButton,
+  typeInto,
+} from '../../../dev/testKit/userActions';
+import { signOut } from '../../store/session';
 
 const createServer = account => new MemoryApi({ business: null, account });
 
@@ -9,6 +14,12 @@ async function submitSetup() {
   await typeInto('Business name', 'Alder Floor & Tile');
   await typeInto('Business phone', '503 555 0142');
   await pressButton('Continue');
+}
+
+async function pickLogo() {
+  await pressButton(/^Add your logo/);
+  await pressButton('Take a photo');
+  await screen.findByText('Change logo');
 }
 
 test('only a name and a phone are required', async () => {
@@ -46,12 +57,61 @@ test('a failed setup keeps what was typed', async () => {
   );
 });
 
+test('the fee policy chosen before a restart is shown as chosen', async () => {
+  const { restartApp } = await renderApp({ server: createServer() });
+  const findOption = () =>
+    screen.findByRole('radio', { name: /My client covers it/ });
+  await userEvent.press(await findOption());
+
+  await restartApp();
+
+  expect(await findOption()).toBeChecked();
+});
+
+test('a logo picked before a restart is uploaded', async () => {
+  const { server, restartApp } = await renderApp({ server: createServer() });
+  await pickLogo();
+  await restartApp();
+
+  await submitSetup();
+
+  await findButton('Set up payouts');
+  expect(server.records.list('business')).toMatchObject([
+    { logoPath: expect.any(String) },
+  ]);
+});
+
+test('a removed logo stays removed after a restart', async () => {
+  const { restartApp } = await renderApp({ server: createServer() });
+  await pickLogo();
+  await pressButton(/^Change logo/);
+  await pressButton('Remove logo');
+  await findButton(/^Add your logo/);
+
+  await restartApp();
+
+  expect(await findButton(/^Add your logo/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['finishing the setup', submitSetup],
+  ['signing out', ({ dispatch }) => dispatch(signOut())],
+])('%s erases the picked logo’s file', async (_, leaveSetup) => {
+  const phone = await renderApp({ server: createServer() });
+  const { files } = phone.device;
+  jest.spyOn(files, 'save');
+  await pickLogo();
+  const [, path] = files.save.mock.lastCall;
+
+  await leaveSetup(phone);
+
+  await waitFor(async () => expect(await files.exists(path)).toBe(false));
+});
+
 test('a logo that fails to upload does not stop the setup', async () => {
   const { server } = await renderApp({ server: createServer() });
   server.refuseNext('uploadLogo', 503, 'service_unavailable');
-  await pressButton(/^Add your logo/);
-  await pressButton('Take a photo');
-  await screen.findByText('Change logo');
+  await pickLogo();
 
   await submitSetup();
 
