@@ -48,6 +48,21 @@ describe('a typed room', () => {
     ).toBeOnTheScreen();
   });
 
+  test('can be saved after leaving its form and returning', async () => {
+    await renderCapture();
+    await pressButton('Measure');
+    await fillRoom('Kitchen', '12', '10');
+    await pressButton('Save and add next room');
+    await screen.findByLabelText('Floor total, 1 room, 120 sq ft');
+    await fillRoom('Hall', '12', '4');
+    await pressButton('Back');
+
+    await pressButton('Measure');
+
+    expect(await screen.findByLabelText('Width')).toHaveDisplayValue('4');
+    expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+  });
+
   test('numbers a suggested name that another room has', async () => {
     await renderCapture();
     await pressButton('Measure');

@@ -36,11 +36,12 @@ export function NewRoomForm({ estimateId, children }) {
     selectCaptureRoomScan(state, previousRoomId),
   );
   const form = useForm({ defaultValues: createBlankRoomValues(previousRoom) });
-  const { clearDraft } = useFormDraft(`newRoom:${estimateId}`, form);
   const typedValues = useWatch({
     control: form.control,
     name: ['name', 'lengthFt', 'widthFt'],
   });
+  // After the hooks that watch fields: they miss a draft restored before they subscribe.
+  const { clearDraft } = useFormDraft(`newRoom:${estimateId}`, form);
   const hasNothingToSave =
     previousRoom && typedValues.every(text => text === '');
   const hasSpaceForNextRoom =
