@@ -19,6 +19,8 @@ export function createFiles(fileSystem, network) {
       return { statusCode: response.status };
     },
 
+    getSize: async ({ uri }) => fileSystem.readBlob(uri).size,
+
     readDataUri: async ({ uri, mimeType }) =>
       `data:${mimeType};base64,${await encodeBase64(fileSystem.readBlob(uri))}`,
 

@@ -5,6 +5,7 @@ import { drawPhotos } from '../support/phone';
 import { capturePdf } from '../support/screenshots';
 
 const PHOTO_COUNT = 4;
+const OVERSIZED_PDF_BYTES = 26 * 1024 * 1024;
 
 test.use({
   businessFields: {
@@ -73,6 +74,15 @@ test('preview and send', async ({ page, phone, business, captureScreen }) => {
   await getButton(page, /Send by e-mail/).click();
   await expect(page.getByText('Not sent.')).toBeVisible();
   await captureScreen('preview-send-failed');
+
+  await page.route('**/app/pdf', route =>
+    route.fulfill({ body: Buffer.alloc(OVERSIZED_PDF_BYTES) }),
+  );
+  await getButton(page, 'Send').click();
+  await getButton(page, 'Send anyway').click();
+  await getButton(page, /Send by e-mail/).click();
+  await expect(getButton(page, 'Choose photos')).toBeVisible();
+  await captureScreen('preview-pdf-too-large');
 });
 
 test('a draft that cannot be sent', async ({

@@ -5,6 +5,7 @@ import {
   mkdir,
   moveFile,
   readFile,
+  stat,
   unlink,
 } from 'react-native-fs';
 
@@ -55,6 +56,7 @@ export const files = {
   save: (uri, path) => replaceFile(toAbsolutePath(uri), resolvePath(path)),
   remove: path => removeIfPresent(resolvePath(path)),
   download,
+  getSize: async ({ uri }) => (await stat(toAbsolutePath(uri))).size,
   readDataUri: async ({ uri, mimeType }) =>
     `data:${mimeType};base64,${await readFile(toAbsolutePath(uri), 'base64')}`,
   createFormPart: async ({ uri, mimeType }, fileName) => ({

@@ -9,6 +9,7 @@ jest.mock('react-native-fs', () => ({
   exists: jest.fn(),
   mkdir: jest.fn(),
   moveFile: jest.fn(),
+  stat: jest.fn(),
   unlink: jest.fn(),
 }));
 
@@ -34,6 +35,13 @@ test('saving moves the decoded path into a new directory', async () => {
     '/cache/a b.jpg',
     '/app data/media/1.jpg',
   );
+});
+
+test('a file’s size is read from its decoded path', async () => {
+  fs.stat.mockResolvedValue({ size: 2048 });
+
+  expect(await files.getSize({ uri: 'file:///cache/a%20b.pdf' })).toBe(2048);
+  expect(fs.stat).toHaveBeenCalledWith('/cache/a b.pdf');
 });
 
 test('a refused download writes no file', async () => {

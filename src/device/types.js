@@ -100,6 +100,7 @@
  * @property {(request: {url: string, headers: object, path: string}) =>
  *   Promise<{statusCode: number}>} download Writes `path` only for a complete 200 response.
  *   Rejects on a network failure.
+ * @property {(file: LocalFile) => Promise<number>} getSize In bytes.
  * @property {(file: LocalFile) => Promise<string>} readDataUri
  * @property {(file: LocalFile, fileName: string) => Promise<object>} createFormPart
  *   Returns the value for `formData.append(field, part)`.

@@ -112,6 +112,8 @@ export const ERROR_MESSAGES = {
   storage_failed:
     'Couldn’t save on this phone. Free up some storage and try again.',
   file_missing: 'The file is no longer on this phone.',
+  pdf_too_large:
+    'This proposal’s PDF is over 25 MB. Hide some photos from it, then send it again.',
   record_changed:
     'Someone worked on it from another phone, and deleting it would erase that too.',
   changes_not_synced:

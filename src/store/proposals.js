@@ -1,4 +1,4 @@
-import { isRejection } from '../api/CodedError';
+import { CodedError, isRejection } from '../api/CodedError';
 import { selectEstimate } from './estimates';
 import { synchronize } from './syncStatus';
 import { changeOnServer } from './thunkHelpers';
@@ -6,6 +6,8 @@ import {
   synchronizeEstimate,
   synchronizeRecipient,
 } from './synchronizeEstimate';
+
+const MAX_PDF_BYTES = 25 * 1024 * 1024;
 
 /**
  * Brings the estimate, its client and the business level with the server, and resolves the cursor
@@ -22,18 +24,22 @@ const findSentEstimate = estimateId => async (dispatch, getState) => {
 
 /**
  * Resolves the sent estimate, also if only the response was lost. Rejects with `proposal_outdated`
- * if the records changed after `cursor`.
+ * if the records changed after `cursor`, and with `pdf_too_large` before any upload.
  *
  * @param {{estimateId: string, deliveryChannel: 'email' | 'sms', cursor: number, pdfUri: string}} input
  */
 export const sendEstimate =
   ({ estimateId, deliveryChannel, cursor, pdfUri }) =>
-  async dispatch => {
-    const body = {
-      deliveryChannel,
-      cursor,
-      pdf: { uri: pdfUri, mimeType: 'application/pdf' },
-    };
+  async (dispatch, getState, { device }) => {
+    const pdf = { uri: pdfUri, mimeType: 'application/pdf' };
+    const byteCount = await device.files.getSize(pdf);
+    if (byteCount > MAX_PDF_BYTES) {
+      throw new CodedError(
+        'pdf_too_large',
+        `the PDF has ${byteCount} bytes, and the limit is ${MAX_PDF_BYTES}`,
+      );
+    }
+    const body = { deliveryChannel, cursor, pdf };
     try {
       return await dispatch(
         changeOnServer(api => api.sendEstimate(estimateId, body), 'estimate'),

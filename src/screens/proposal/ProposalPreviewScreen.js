@@ -73,6 +73,11 @@ function ProposalPreview({ estimateId }) {
     }
   }, [estimateId, isSent, navigation]);
 
+  function choosePhotos() {
+    sending.clearError();
+    setOpenSheet('photos');
+  }
+
   const footer = (
     <>
       {sending.error && (
@@ -80,6 +85,11 @@ function ProposalPreview({ estimateId }) {
           tone="danger"
           title="Not sent."
           message={describeError(sending.error)}
+          action={
+            sending.error.code === 'pdf_too_large'
+              ? { label: 'Choose photos', onPress: choosePhotos }
+              : undefined
+          }
         />
       )}
       {saving.error && (
@@ -137,7 +147,7 @@ function ProposalPreview({ estimateId }) {
             icon="image-multiple-outline"
             title="Photos"
             subtitle={`${proposal.photoIds.length} of ${photos.length} on the proposal`}
-            onPress={() => setOpenSheet('photos')}
+            onPress={choosePhotos}
           />
         </Card>
       )}

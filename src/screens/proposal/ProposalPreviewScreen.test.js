@@ -2,6 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { renderEstimateScreen } from '../../../dev/testKit/estimateScreens';
 import { pressButton } from '../../../dev/testKit/userActions';
 
+const MAX_PDF_BYTES = 25 * 1024 * 1024;
+
 const renderPreview = (estimate, options) =>
   renderEstimateScreen('ProposalPreview', {
     ...options,
@@ -11,6 +13,15 @@ const renderPreview = (estimate, options) =>
 async function sendBy(channelLabel) {
   await pressButton('Send');
   await pressButton(channelLabel);
+}
+
+function setPdfSize({ pdf, files }, byteCount) {
+  const { render } = pdf;
+  jest.spyOn(pdf, 'render').mockImplementation(async options => {
+    const emptyPdf = await render({ ...options, html: '' });
+    const size = await files.getSize(emptyPdf);
+    return render({ ...options, html: ' '.repeat(byteCount - size) });
+  });
 }
 
 test('sending by e-mail leads to the timeline', async () => {
@@ -124,6 +135,37 @@ test('a photo that has not been uploaded holds the proposal back', async () => {
 
   expect(await screen.findByText(/still uploading/)).toBeOnTheScreen();
   expect(server.getRequestBodies('sendEstimate')).toEqual([]);
+});
+
+test('a PDF of exactly 25 MB is sent', async () => {
+  const { device } = await renderPreview();
+  setPdfSize(device, MAX_PDF_BYTES);
+
+  await sendBy(/Send by e-mail/);
+
+  expect(await screen.findByText('Sent by e-mail')).toBeOnTheScreen();
+});
+
+test('a PDF over 25 MB is refused without an upload', async () => {
+  const { server, device } = await renderPreview();
+  setPdfSize(device, MAX_PDF_BYTES + 1);
+
+  await sendBy(/Send by e-mail/);
+
+  expect(await screen.findByText(/PDF is over 25 MB/)).toBeOnTheScreen();
+  expect(server.getRequestBodies('sendEstimate')).toHaveLength(0);
+});
+
+test('the refusal of a large PDF leads to the choice of photos', async () => {
+  const { device } = await renderPreview({
+    captures: [{ kind: 'photo', mediaPath: 'captures/1', uploadState: 'done' }],
+  });
+  setPdfSize(device, MAX_PDF_BYTES + 1);
+  await sendBy(/Send by e-mail/);
+
+  await pressButton('Choose photos');
+
+  expect(await screen.findByText('Show on proposal')).toBeOnTheScreen();
 });
 
 test('offline, Send needs a connection and Save PDF works', async () => {
