@@ -13,6 +13,7 @@ import { selectClient } from '../../store/clients';
 import { describeError } from '../../store/errors';
 import { getFieldLabel } from '../../store/fieldLabels';
 import { selectPriceItem } from '../../store/priceItems';
+import { compareTimestamps } from '../../store/selectorHelpers';
 
 const MAX_VALUE_COUNT = 6;
 
@@ -177,6 +178,7 @@ export function listUnavailableFiles(captures, state) {
   const describeCaptures = hasTranscript =>
     captures
       .filter(({ transcript }) => Boolean(transcript) === hasTranscript)
+      .sort(compareTimestamps('createdAt'))
       .map(
         ({ kind, createdAt }) =>
           `${KINDS[kind].label} · ${formatTimestamp(createdAt, timeZone)}`,

@@ -48,7 +48,11 @@ function listDraftCaptures({ server: { records } }) {
 
 test('the files that a new draft would omit are listed before it is saved', async () => {
   const phone = await renderConflict(
-    [PHOTO, { ...PHOTO, kind: 'document' }, { kind: 'text', text: 'Pets' }],
+    [
+      PHOTO,
+      { ...PHOTO, kind: 'document', createdAt: '2020-01-08T23:04:00.000Z' },
+      { kind: 'text', text: 'Pets' },
+    ],
     editSentEstimate,
   );
   failDownloads(phone);
@@ -57,7 +61,7 @@ test('the files that a new draft would omit are listed before it is saved', asyn
 
   expect(await screen.findByText('2 files can’t be copied.')).toBeOnTheScreen();
   expect(
-    screen.getByText(/^Photo · Jan 7.* Document · Jan 7/),
+    screen.getByText(/^Photo · Jan 7.* Document · Jan 8/),
   ).toBeOnTheScreen();
   expect(phone.server.records.list('estimate')).toHaveLength(1);
 });
