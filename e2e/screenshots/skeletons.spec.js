@@ -1,9 +1,9 @@
 import { expect, test } from '../support/fixtures';
-import { getButton, openSection } from '../support/navigation';
+import { getButton, getHeading, openSection } from '../support/navigation';
 import { seedSampleJobs } from './sampleJobs';
 
 // Runs in the page before the app. Leaves each query for a page of estimates unanswered.
-function holdListQueries() {
+function holdListQueries({ hasCachedSummary }) {
   let phone;
   Object.defineProperty(window, 'phone', {
     get: () => phone,
@@ -13,10 +13,14 @@ function holdListQueries() {
       const { openDatabase } = sqlite;
       sqlite.openDatabase = async name => {
         const database = await openDatabase(name);
-        const query = (sql, params) =>
-          sql.includes('LIMIT') && params[0] === 'estimate'
-            ? new Promise(() => {})
+        const query = async (sql, params) => {
+          if (sql.includes('LIMIT') && params[0] === 'estimate') {
+            return new Promise(() => {});
+          }
+          return !hasCachedSummary && params?.[0] === 'homeSummary'
+            ? []
             : database.query(sql, params);
+        };
         return { ...database, query };
       };
     },
@@ -34,7 +38,7 @@ test('screens that wait for the phone’s database', async ({
   await phone.launchApp(business.owner);
   await openSection(page, 'Estimates');
   await expect(getButton(page, /^Tom Becker/)).toBeVisible();
-  await page.addInitScript(holdListQueries);
+  await page.addInitScript(holdListQueries, { hasCachedSummary: true });
   await phone.restartApp();
 
   await getButton(page, /^Marcus Oyelaran/).click();
@@ -46,4 +50,26 @@ test('screens that wait for the phone’s database', async ({
   await getButton(page, 'Estimates').click();
   await expect(skeleton).toBeInViewport();
   await captureScreen('estimates-loading');
+});
+
+test('Home before its summary has been cached', async ({
+  page,
+  phone,
+  business,
+  captureScreen,
+}) => {
+  await seedSampleJobs(business);
+  await phone.launchApp(business.owner);
+  await expect(page.getByText('2 due')).toBeVisible();
+  const heading = getHeading(page, 'Follow up today');
+  const { y: loadedTop } = await heading.boundingBox();
+  await page.addInitScript(holdListQueries, { hasCachedSummary: false });
+
+  await phone.restartApp();
+
+  await expect(
+    page.getByRole('progressbar', { name: 'Loading' }),
+  ).toBeVisible();
+  expect((await heading.boundingBox()).y).toBe(loadedTop);
+  await captureScreen('home-loading');
 });

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { RowsCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
+import { SkeletonRows } from '../../components/Skeleton';
 import { formatTimestamp, getToday } from '../../domain/dates';
 import { describeFollowUp, isFollowUpDue } from '../../domain/followUps';
 import { formatWholeDollars } from '../../domain/format';
@@ -15,6 +16,7 @@ import { spacing } from '../../theme';
 import { ContactButtons } from './ContactButtons';
 import { FollowUpSheet } from './FollowUpSheet';
 
+const TITLE = 'Follow up today';
 const COLLAPSED_ROW_COUNT = 4;
 
 function describeNextFollowUp(followUp, timeZone, now) {
@@ -44,7 +46,7 @@ export function FollowUpList({ followUps, now }) {
   return (
     <>
       <SectionHeading
-        title="Follow up today"
+        title={TITLE}
         trailing={
           dueFollowUps.length > 0 && (
             <Badge label={`${dueFollowUps.length} due`} tone="warning" />
@@ -91,6 +93,15 @@ export function FollowUpList({ followUps, now }) {
           navigation.navigate('EstimateDetail', { estimateId })
         }
       />
+    </>
+  );
+}
+
+export function FollowUpListSkeleton() {
+  return (
+    <>
+      <SectionHeading title={TITLE} style={styles.heading} />
+      <SkeletonRows rowCount={2} />
     </>
   );
 }

@@ -5,7 +5,9 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatNumber, formatWholeDollars } from '../../domain/format';
 import { ESTIMATE_FILTERS } from '../../domain/statuses';
-import { radii, useIsLargeText } from '../../theme';
+import { radii, useColors, useIsLargeText } from '../../theme';
+
+const NO_BREAK_SPACE = '\u00a0';
 
 const COUNT_CARDS = [
   { filter: 'drafts', icon: 'pencil-outline', tone: 'neutral' },
@@ -19,34 +21,65 @@ function describeAmount(filter, { count, amount }) {
   return filter === 'accepted' && count > 0 ? `${dollars} to request` : dollars;
 }
 
-/** @param {{summary: Record<string, {count: number, amount: number}>, onSelect: (filter: string) => void}} props */
-export function CountCards({ summary, onSelect }) {
+/** A bar in place of one line of `variant` text. It has that line's height at any text size. */
+function TextPlaceholder({ variant, width }) {
+  const backgroundColor = useColors().neutralTint;
+  return (
+    <View aria-hidden style={{ width }}>
+      <Text variant={variant}>{NO_BREAK_SPACE}</Text>
+      <View style={[styles.bar, { backgroundColor }]} />
+    </View>
+  );
+}
+
+function CountCard({ filter, icon, tone, totals, onPress }) {
   const isLargeText = useIsLargeText();
+  const { label } = ESTIMATE_FILTERS[filter];
+  const count = totals && formatNumber(totals.count);
+  const amount = totals && describeAmount(filter, totals);
+  return (
+    <Card
+      isPadded={false}
+      aria-label={totals ? `${label}: ${count}, ${amount}` : label}
+      onPress={onPress}
+      style={[styles.card, isLargeText && styles.fullWidth]}
+    >
+      <Row justify="space-between" gap={0}>
+        {totals ? (
+          <Text variant="metric">{count}</Text>
+        ) : (
+          <TextPlaceholder variant="metric" width={32} />
+        )}
+        <IconCircle icon={icon} tone={tone} />
+      </Row>
+      <Text variant="captionStrong">{label}</Text>
+      {totals ? (
+        <Text variant="caption" isTabular>
+          {amount}
+        </Text>
+      ) : (
+        <TextPlaceholder variant="caption" width={64} />
+      )}
+    </Card>
+  );
+}
+
+/**
+ * @param {object} props
+ * @param {Record<string, {count: number, amount: number}> | null} props.summary Null while loading.
+ * @param {(filter: string) => void} props.onSelect
+ */
+export function CountCards({ summary, onSelect }) {
   return (
     <View style={styles.grid}>
-      {COUNT_CARDS.map(({ filter, icon, tone }) => {
-        const { label } = ESTIMATE_FILTERS[filter];
-        const count = formatNumber(summary[filter].count);
-        const amount = describeAmount(filter, summary[filter]);
-        return (
-          <Card
-            key={filter}
-            isPadded={false}
-            aria-label={`${label}: ${count}, ${amount}`}
-            onPress={() => onSelect(filter)}
-            style={[styles.card, isLargeText && styles.fullWidth]}
-          >
-            <Row justify="space-between" gap={0}>
-              <Text variant="metric">{count}</Text>
-              <IconCircle icon={icon} tone={tone} />
-            </Row>
-            <Text variant="captionStrong">{label}</Text>
-            <Text variant="caption" isTabular>
-              {amount}
-            </Text>
-          </Card>
-        );
-      })}
+      {COUNT_CARDS.map(card => (
+        <CountCard
+          key={card.filter}
+          {...card}
+          totals={summary?.[card.filter]}
+          onPress={() => onSelect(card.filter)}
+        />
+      ))}
     </View>
   );
 }
@@ -61,6 +94,13 @@ const styles = StyleSheet.create({
     paddingRight: 12,
     paddingVertical: 12,
     borderRadius: radii.tile,
+  },
+  bar: {
+    position: 'absolute',
+    top: '20%',
+    bottom: '20%',
+    width: '100%',
+    borderRadius: radii.pill,
   },
   fullWidth: { flexBasis: '100%' },
 });

@@ -1,11 +1,10 @@
 import { useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
-import { SkeletonRows } from '../../components/Skeleton';
 import { Row } from '../../components/Stack';
 import { Tile } from '../../components/Tile';
 import { selectHomeSummary } from '../../store/home';
-import { FollowUpList } from '../followUps/FollowUpList';
+import { FollowUpList, FollowUpListSkeleton } from '../followUps/FollowUpList';
 import { SyncBanner } from '../syncStatus/SyncBanner';
 import { CountCards } from './CountCards';
 import { HomeHeader } from './HomeHeader';
@@ -24,15 +23,11 @@ export function HomeScreen({ navigation }) {
   return (
     <Screen header={<HomeHeader now={now} />}>
       <SyncBanner />
-      {summary ? (
-        <CountCards
-          summary={summary}
-          onSelect={filter => navigation.navigate('Estimates', { filter })}
-        />
-      ) : (
-        <SkeletonRows rowCount={4} />
-      )}
-      {summary?.hasClients === false && (
+      <CountCards
+        summary={summary}
+        onSelect={filter => navigation.navigate('Estimates', { filter })}
+      />
+      {summary?.hasClients === false ? (
         <EmptyState
           icon="account-plus-outline"
           title="Your first job starts here"
@@ -42,10 +37,13 @@ export function HomeScreen({ navigation }) {
             onPress: () => navigation.navigate('ClientForm'),
           }}
         />
-      )}
-      {summary?.hasClients && (
+      ) : (
         <>
-          <FollowUpList followUps={summary.followUps} now={now} />
+          {summary ? (
+            <FollowUpList followUps={summary.followUps} now={now} />
+          ) : (
+            <FollowUpListSkeleton />
+          )}
           <Row gap={10} align="stretch">
             {SHORTCUTS.map(({ routeName, label, icon }) => (
               <Tile
