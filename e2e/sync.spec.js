@@ -63,14 +63,7 @@ test('offline edits to an estimate deleted meanwhile become a new draft', async 
   const draft = await launchEditor({ page, phone, business });
   await phone.setOnline(false);
   await addLineItem(page, TRIM);
-  await business.pushChanges([
-    {
-      entity: 'estimate',
-      id: draft.id,
-      operation: 'delete',
-      baseFields: { status: 'draft', version: 1 },
-    },
-  ]);
+  await business.deleteEstimate(draft);
 
   await phone.setOnline(true);
   await expect(getHeading(page, 'This estimate was deleted')).toBeVisible();

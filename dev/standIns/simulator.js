@@ -1,5 +1,5 @@
 import { createEmitter } from './emitter';
-import { SAMPLE_ROOM } from './sampleRoom';
+import { SAMPLE_ROOM } from './sampleRooms';
 
 const STORAGE_KEY = 'simulator';
 

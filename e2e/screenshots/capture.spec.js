@@ -1,4 +1,4 @@
-import { SAMPLE_L_SHAPED_ROOM } from '../../dev/standIns/sampleLShapedRoom';
+import { SAMPLE_L_SHAPED_ROOM } from '../../dev/standIns/sampleRooms';
 import {
   addLibraryPhotos,
   addMeasurement,

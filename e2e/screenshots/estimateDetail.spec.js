@@ -154,14 +154,7 @@ test('undelivered, then deleted by a teammate', async ({
   await waitForEvent(page, 'couldn’t be delivered');
   await captureScreen('estimate-undelivered');
 
-  await business.pushChanges([
-    {
-      entity: 'estimate',
-      id: estimate.id,
-      operation: 'delete',
-      baseFields: { status: 'sent', version: 1 },
-    },
-  ]);
+  await business.deleteEstimate(estimate);
   await expect(page.getByText('This estimate was deleted')).toBeVisible();
   await captureScreen('estimate-deleted');
 });

@@ -54,7 +54,7 @@ test('failed changes', async ({ page, phone, business, captureScreen }) => {
   await expect(page.getByText('Can’t sync yet.')).toBeVisible();
   await captureScreen('sync-server-down');
 
-  await business.deleteDraft(draft);
+  await business.deleteEstimate(draft);
   await page.unroute('**/sync');
   await phone.restartApp();
   await expect(getButton(page, /didn’t sync/)).toBeVisible();
@@ -86,7 +86,7 @@ test('files that a new draft cannot take', async ({
   await openEstimate(page, draft);
   await phone.setOnline(false);
   await addLineItem(page, TRIM);
-  await business.deleteDraft(draft);
+  await business.deleteEstimate(draft);
 
   await phone.restartApp();
   await phone.setOnline(true);

@@ -131,8 +131,8 @@ export class Business {
     return { ...(await this.getEstimate(id)), client };
   }
 
-  deleteDraft({ id, version }) {
-    const baseFields = { status: 'draft', version };
+  deleteEstimate({ id, status, version }) {
+    const baseFields = { status, version };
     return this.pushChanges([
       { entity: 'estimate', id, operation: 'delete', baseFields },
     ]);

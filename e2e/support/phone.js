@@ -56,8 +56,6 @@ export function createPhone(page) {
 
     quitApp,
     restartApp: () => loadPage(''),
-    setDarkMode: isDark =>
-      page.emulateMedia({ colorScheme: isDark ? 'dark' : 'light' }),
 
     /** Runs `openPicker`, then picks `count` photos, or the given Playwright `files`. */
     async pickPhotos(openPicker, { count = 1, files } = {}) {

@@ -1,5 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { SAMPLE_L_SHAPED_ROOM } from '../../../../dev/standIns/sampleLShapedRoom';
+import { SAMPLE_L_SHAPED_ROOM } from '../../../../dev/standIns/sampleRooms';
 import { renderCapture } from '../../../../dev/testKit/renderCapture';
 import { pressButton, typeInto } from '../../../../dev/testKit/userActions';
 
@@ -11,6 +11,14 @@ async function fillRoom(name, length, width) {
   await chooseOption(name);
   await typeInto('Length', length);
   await typeInto('Width', width);
+}
+
+async function renderSecondRoomForm() {
+  await renderCapture();
+  await pressButton('Measure');
+  await fillRoom('Kitchen', '12', '10');
+  await pressButton('Save and add next room');
+  await screen.findByLabelText('Floor total, 1 room, 120 sq ft');
 }
 
 describe('a typed room', () => {
@@ -34,12 +42,8 @@ describe('a typed room', () => {
   });
 
   test('adds each saved room to the floor total', async () => {
-    await renderCapture();
-    await pressButton('Measure');
+    await renderSecondRoomForm();
 
-    await fillRoom('Kitchen', '12', '10');
-    await pressButton('Save and add next room');
-    await screen.findByLabelText('Floor total, 1 room, 120 sq ft');
     await fillRoom('Hall', '12', '4');
     await pressButton('Save and add next room');
 
@@ -49,11 +53,7 @@ describe('a typed room', () => {
   });
 
   test('can be saved after leaving its form and returning', async () => {
-    await renderCapture();
-    await pressButton('Measure');
-    await fillRoom('Kitchen', '12', '10');
-    await pressButton('Save and add next room');
-    await screen.findByLabelText('Floor total, 1 room, 120 sq ft');
+    await renderSecondRoomForm();
     await fillRoom('Hall', '12', '4');
     await pressButton('Back');
 
