@@ -7,7 +7,6 @@ import { Button } from '../../components/Button';
 import { RowsCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
-import { SkeletonRows } from '../../components/Skeleton';
 import { formatTimestamp, getToday } from '../../domain/dates';
 import { describeFollowUp, isFollowUpDue } from '../../domain/followUps';
 import { formatWholeDollars } from '../../domain/format';
@@ -16,7 +15,6 @@ import { spacing } from '../../theme';
 import { ContactButtons } from './ContactButtons';
 import { FollowUpSheet } from './FollowUpSheet';
 
-const TITLE = 'Follow up today';
 const COLLAPSED_ROW_COUNT = 4;
 
 function describeNextFollowUp(followUp, timeZone, now) {
@@ -46,7 +44,7 @@ export function FollowUpList({ followUps, now }) {
   return (
     <>
       <SectionHeading
-        title={TITLE}
+        title="Follow up today"
         trailing={
           dueFollowUps.length > 0 && (
             <Badge label={`${dueFollowUps.length} due`} tone="warning" />
@@ -93,15 +91,6 @@ export function FollowUpList({ followUps, now }) {
           navigation.navigate('EstimateDetail', { estimateId })
         }
       />
-    </>
-  );
-}
-
-export function FollowUpListSkeleton() {
-  return (
-    <>
-      <SectionHeading title={TITLE} style={styles.heading} />
-      <SkeletonRows rowCount={2} />
     </>
   );
 }

@@ -5,9 +5,8 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatNumber, formatWholeDollars } from '../../domain/format';
 import { ESTIMATE_FILTERS } from '../../domain/statuses';
-import { radii, useColors, useIsLargeText } from '../../theme';
-
-const NO_BREAK_SPACE = '\u00a0';
+import { radii, useIsLargeText } from '../../theme';
+import { TextPlaceholder } from './TextPlaceholder';
 
 const COUNT_CARDS = [
   { filter: 'drafts', icon: 'pencil-outline', tone: 'neutral' },
@@ -19,17 +18,6 @@ const COUNT_CARDS = [
 function describeAmount(filter, { count, amount }) {
   const dollars = formatWholeDollars(amount);
   return filter === 'accepted' && count > 0 ? `${dollars} to request` : dollars;
-}
-
-/** A bar in place of one line of `variant` text. It has that line's height at any text size. */
-function TextPlaceholder({ variant, width }) {
-  const backgroundColor = useColors().neutralTint;
-  return (
-    <View aria-hidden style={{ width }}>
-      <Text variant={variant}>{NO_BREAK_SPACE}</Text>
-      <View style={[styles.bar, { backgroundColor }]} />
-    </View>
-  );
 }
 
 function CountCard({ filter, icon, tone, totals, onPress }) {
@@ -94,13 +82,6 @@ const styles = StyleSheet.create({
     paddingRight: 12,
     paddingVertical: 12,
     borderRadius: radii.tile,
-  },
-  bar: {
-    position: 'absolute',
-    top: '20%',
-    bottom: '20%',
-    width: '100%',
-    borderRadius: radii.pill,
   },
   fullWidth: { flexBasis: '100%' },
 });

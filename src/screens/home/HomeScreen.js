@@ -1,13 +1,17 @@
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { SkeletonRows } from '../../components/Skeleton';
 import { Row } from '../../components/Stack';
 import { Tile } from '../../components/Tile';
 import { selectHomeSummary } from '../../store/home';
-import { FollowUpList, FollowUpListSkeleton } from '../followUps/FollowUpList';
+import { spacing } from '../../theme';
+import { FollowUpList } from '../followUps/FollowUpList';
 import { SyncBanner } from '../syncStatus/SyncBanner';
 import { CountCards } from './CountCards';
 import { HomeHeader } from './HomeHeader';
+import { TextPlaceholder } from './TextPlaceholder';
 import { useCurrentTime } from './useCurrentTime';
 
 const SHORTCUTS = [
@@ -15,6 +19,15 @@ const SHORTCUTS = [
   { routeName: 'Clients', label: 'Clients', icon: 'account-multiple-outline' },
   { routeName: 'PriceList', label: 'Price list', icon: 'tag-outline' },
 ];
+
+function FollowUpListSkeleton() {
+  return (
+    <>
+      <TextPlaceholder variant="heading" width={140} style={styles.heading} />
+      <SkeletonRows rowCount={2} />
+    </>
+  );
+}
 
 /** Reads only the cached summary, so it shows before the lists have loaded. */
 export function HomeScreen({ navigation }) {
@@ -59,3 +72,5 @@ export function HomeScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ heading: { marginTop: spacing.xs } });
