@@ -48,6 +48,24 @@ test('Business Setup', async ({ page, phone, newAccount, captureScreen }) => {
   await captureScreen('setup-payout-onboarding');
 });
 
+test('Business Setup after a restart', async ({
+  page,
+  phone,
+  newAccount,
+  captureScreen,
+}) => {
+  await phone.launchApp(newAccount);
+  await getField(page, 'Business name').fill('Alder Floor & Tile');
+  await page.getByRole('radio', { name: /My client covers it/ }).click();
+  await getButton(page, /^Add your logo/).click();
+  await pressInSheet(page, 'Take a photo');
+  await expect(getButton(page, /^Change logo/)).toBeVisible();
+
+  await phone.restartApp();
+  await expect(getButton(page, /^Change logo/)).toBeVisible();
+  await captureScreen('setup-restored');
+});
+
 test('joining a business', async ({
   page,
   phone,
