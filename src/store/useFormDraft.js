@@ -27,8 +27,15 @@ export function useFormDraft(key, form) {
   const [drafts] = useState(() => dispatch(getFormDrafts()));
   const [isRestored, setIsRestored] = useState(() => Boolean(drafts.get(key)));
   const { getValues, reset, subscribe } = form;
+  // Hooks that watch fields subscribe in their first layout effect, and miss an earlier `reset`.
+  // So a draft is restored in a second commit, which still precedes the first frame.
+  const [canRestore, setCanRestore] = useState(!isRestored);
 
   useLayoutEffect(() => {
+    if (!canRestore) {
+      setCanRestore(true);
+      return undefined;
+    }
     const draft = drafts.get(key);
     if (draft) {
       reset({ ...getValues(), ...draft }, { keepDefaultValues: true });
@@ -48,7 +55,7 @@ export function useFormDraft(key, form) {
         drafts.set(key, Object.keys(fields).length > 0 ? fields : undefined);
       },
     });
-  }, [drafts, key, getValues, reset, subscribe]);
+  }, [canRestore, drafts, key, getValues, reset, subscribe]);
 
   const clearDraft = useCallback(() => {
     drafts.set(key, undefined);

@@ -1,5 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { Provider } from 'react-redux';
 import { startOfflinePhone } from '../../dev/testKit/syncSteps';
 import { useFormDraft } from './useFormDraft';
@@ -8,7 +8,9 @@ function renderForm({ store }, defaultValues = { name: 'Dana', notes: '' }) {
   const { result, unmount } = renderHook(
     () => {
       const form = useForm({ defaultValues });
-      return { form, ...useFormDraft('client:1', form) };
+      const draft = useFormDraft('client:1', form);
+      const watchedNotes = useWatch({ control: form.control, name: 'notes' });
+      return { form, watchedNotes, ...draft };
     },
     { wrapper: props => <Provider store={store} {...props} /> },
   );
@@ -29,6 +31,13 @@ test('typed text survives a restart', async () => {
   await phone.restart();
 
   expect(renderForm(phone).form.getValues('notes')).toBe('Gate code');
+});
+
+test('a hook that watches a field receives the restored draft', async () => {
+  const { phone, openForm } = await startWithTypedNotes();
+  openForm.unmount();
+
+  expect(renderForm(phone).watchedNotes).toBe('Gate code');
 });
 
 test('a field that was not edited follows the record', async () => {

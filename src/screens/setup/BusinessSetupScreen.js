@@ -46,7 +46,6 @@ export function BusinessSetupScreen({ navigation }) {
     control: form.control,
     name: 'logoPath',
   });
-  // After the hooks that watch fields: they miss a draft restored before they subscribe.
   const { clearDraft } = useFormDraft('business:new', form);
   const logo = getSetupLogo(files, logoPath.value);
 

@@ -40,7 +40,6 @@ export function NewRoomForm({ estimateId, children }) {
     control: form.control,
     name: ['name', 'lengthFt', 'widthFt'],
   });
-  // After the hooks that watch fields: they miss a draft restored before they subscribe.
   const { clearDraft } = useFormDraft(`newRoom:${estimateId}`, form);
   const hasNothingToSave =
     previousRoom && typedValues.every(text => text === '');
