@@ -33,6 +33,8 @@ type Checkout struct {
 	// IsLate marks money that moved after the request was canceled, had failed or was paid.
 	IsLate    bool
 	CreatedAt time.Time
-	// NextCheckAt is when the sweep next reads an open or processing checkout.
-	NextCheckAt time.Time
+	PaidAt    *time.Time
+	// NextCheckAt is when the sweep next reads an open, processing or paid checkout. It is nil
+	// after the last read of a paid one.
+	NextCheckAt *time.Time
 }

@@ -117,7 +117,7 @@ func (s *Service) openCheckout(ctx context.Context, input CheckoutInput, request
 			URL:              hosted.URL,
 			State:            model.CheckoutOpen,
 			CreatedAt:        tx.Now,
-			NextCheckAt:      tx.Now.Add(minCheckInterval),
+			NextCheckAt:      new(tx.Now.Add(minCheckInterval)),
 		}).Error
 	})
 	if err != nil {

@@ -6,22 +6,12 @@ import (
 	"net/http"
 	"time"
 
-	"gorm.io/gorm/clause"
-
 	"chalkline/server/internal/apperror"
 	"chalkline/server/internal/database"
-	"chalkline/server/internal/model"
 	"chalkline/server/internal/queue"
 )
 
-// The sweep reads an unsettled checkout again after a tenth of its age, within these bounds.
-const (
-	minCheckInterval = time.Minute
-	maxCheckInterval = time.Hour
-	sweepBatchSize   = 500
-)
-
-// The sweep does not cover refunds or returned debits, so their job outlasts a long outage.
+// The sweep reads a paid checkout rarely and not forever, so this job outlasts a long outage.
 var eventJob = queue.Kind[Event]{Name: "payment.apply_event", Queue: queue.Events, MaxAttempts: 100, Timeout: time.Minute}
 
 // ReceiveWebhook verifies a webhook and stores its events as jobs. After a nil result they
@@ -67,33 +57,6 @@ func (s *Service) ApplyEvent(ctx context.Context, event Event) error {
 		return s.reconcileAccount(ctx, event.Ref)
 	}
 	return retryOnConflict(func() error { return s.reconcileCheckout(ctx, event.Ref) })
-}
-
-// SweepCheckouts queues an event for each open or processing checkout that is due a check,
-// in case its webhook was lost.
-func (s *Service) SweepCheckouts(ctx context.Context) error {
-	if s.processor == nil {
-		return nil
-	}
-	return s.db.Write(ctx, func(tx *database.Tx) error {
-		var dueCheckouts []model.Checkout
-		err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate, Options: clause.LockingOptionsSkipLocked}).
-			Where("state IN ('open', 'processing') AND next_check_at <= ?", tx.Now).
-			Order("next_check_at").Limit(sweepBatchSize).Find(&dueCheckouts).Error
-		if err != nil {
-			return err
-		}
-		for _, checkout := range dueCheckouts {
-			interval := min(max(tx.Now.Sub(checkout.CreatedAt)/10, minCheckInterval), maxCheckInterval)
-			if err := tx.Model(&checkout).Update("next_check_at", tx.Now.Add(interval)).Error; err != nil {
-				return err
-			}
-			if err := s.enqueueCheckoutEvent(tx, checkout.ProviderRef); err != nil {
-				return err
-			}
-		}
-		return nil
-	})
 }
 
 func (s *Service) enqueueCheckoutEvent(tx *database.Tx, checkoutRef string) error {

@@ -74,6 +74,10 @@ func (s *Service) recordPayment(tx *database.Tx, checkout *model.Checkout, reque
 	isCurrent := checkout.ProviderRef == request.ProviderRef
 	isAwaited := isCurrent && checkout.State != model.CheckoutExpired
 	checkout.State = current.State
+	if current.State == model.CheckoutPaid {
+		checkout.PaidAt = &current.PaidAt
+	}
+	checkout.NextCheckAt = calculateNextCheck(checkout, tx.Now)
 	if current.State == model.CheckoutFailed && !isAwaited {
 		return updateCheckout(tx, checkout)
 	}
@@ -134,7 +138,7 @@ func (s *Service) adoptCheckout(tx *database.Tx, checkout *model.Checkout, reque
 }
 
 func updateCheckout(tx *database.Tx, checkout *model.Checkout) error {
-	return tx.Model(checkout).Select("state", "is_late", "payment_request_id").Updates(checkout).Error
+	return tx.Model(checkout).Select("state", "is_late", "payment_request_id", "paid_at", "next_check_at").Updates(checkout).Error
 }
 
 // resetPayment returns the request's figures to those of its preview.
