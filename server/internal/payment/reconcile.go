@@ -102,6 +102,11 @@ func (s *Service) recordPayment(tx *database.Tx, checkout *model.Checkout, reque
 	if err != nil {
 		return err
 	}
+	if previous.PaidAt != nil && request.PaidAt != nil && !previous.NetPayout.Equal(request.NetPayout) {
+		if err := updateTimelinePayout(tx, request); err != nil {
+			return err
+		}
+	}
 	for _, event := range listTransitionEvents(&previous, request) {
 		if err := addTimelineEvent(tx, request, event); err != nil {
 			return err
@@ -139,6 +144,13 @@ func (s *Service) adoptCheckout(tx *database.Tx, checkout *model.Checkout, reque
 
 func updateCheckout(tx *database.Tx, checkout *model.Checkout) error {
 	return tx.Model(checkout).Select("state", "is_late", "payment_request_id", "paid_at", "next_check_at").Updates(checkout).Error
+}
+
+// updateTimelinePayout copies a revised net payout to the request's payment_paid event.
+func updateTimelinePayout(tx *database.Tx, request *model.PaymentRequest) error {
+	return tx.Model(&model.TimelineEvent{}).
+		Where("estimate_id = ? AND payment_request_id = ? AND kind = ?", request.EstimateID, request.ID, model.EventPaymentPaid).
+		Updates(map[string]any{"amount": request.NetPayout, "sync_sequence": tx.Sequence}).Error
 }
 
 // resetPayment returns the request's figures to those of its preview.

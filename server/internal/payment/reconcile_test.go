@@ -48,6 +48,36 @@ func TestConfirmedFeeReplacesPreviewedFee(t *testing.T) {
 	assert.Contains(t, f.findMail(f.owner.Email, "paid")[0].Text, "The preview showed a fee of $30.18. The processor charged $45.63.")
 }
 
+func TestRevisedFeeReachesTheTimeline(t *testing.T) {
+	f := newFixture(t, "1000")
+	paid := f.PayRequest(f.requestPayment(), fakeprocessor.ScenarioCreditCard)
+	cursor := f.owner.Pull(0).Cursor
+	f.hooks.afterGetPayment.set(func(current *payment.Payment) error {
+		current.FeeAmount = decimal.RequireFromString("45.63")
+		return nil
+	})
+
+	require.NoError(t, f.App.Payments.ApplyEvent(t.Context(), payment.Event{Subject: payment.SubjectCheckout, Ref: paid.ProviderRef}))
+
+	events := f.owner.Pull(cursor).TimelineEvents
+	require.Len(t, events, 1)
+	assert.Equal(t, "984.55", events[0].Amount.StringFixed(2))
+	assert.Equal(t, []model.TimelineEventKind{model.EventPaymentPaid}, f.listPaymentEvents())
+}
+
+func TestUpgradeCorrectsOutdatedTimelinePayout(t *testing.T) {
+	f := newFixture(t, "1000")
+	f.PayRequest(f.requestPayment(buildFixedAmount(100)), fakeprocessor.ScenarioCreditCard)
+	f.PayRequest(f.requestPayment(buildFixedAmount(200)), fakeprocessor.ScenarioCreditCard)
+	cursor := f.owner.Pull(0).Cursor
+
+	f.UpgradeFrom(5, "UPDATE payment_requests SET net_payout = 98.50 WHERE base_amount = 100")
+
+	events := f.owner.Pull(cursor).TimelineEvents
+	require.Len(t, events, 1)
+	assert.Equal(t, "98.50", events[0].Amount.StringFixed(2))
+}
+
 func TestFailedBankDebitCanBeRequestedAgain(t *testing.T) {
 	f := newFixture(t, "2000")
 	failed := f.PayRequest(f.requestPayment(), fakeprocessor.ScenarioBankDebit, fakeprocessor.ScenarioFail)
