@@ -22,7 +22,7 @@ const (
 
 // The columns that GetProposal loads. Everything else that a client sees is in the proposal.
 var (
-	viewEstimateColumns = []string{"id", "version", "status", "valid_until", "decided_at", "accepted_by_name", "decline_reason"}
+	viewEstimateColumns = []string{"id", "version", "status", "valid_until", "expiry_time_zone", "decided_at", "accepted_by_name", "decline_reason"}
 	viewBusinessColumns = []string{"id", "time_zone", "payout_ready", "payout_account_id"}
 )
 
@@ -56,7 +56,7 @@ func (s *Service) GetProposal(ctx context.Context, token string) (*ProposalView,
 	if err != nil {
 		return nil, err
 	}
-	view.Status = view.Estimate.GetStatusOn(view.Business.GetLocalDate(s.DB.Now()))
+	view.Status = view.Estimate.GetStatusAt(s.DB.Now(), view.Business.TimeZone)
 	view.IsReplaced = view.Proposal.Version != view.Estimate.Version
 	return &view, nil
 }
@@ -109,7 +109,7 @@ func (s *Service) saveDecision(ctx context.Context, token string, event model.Ti
 		switch {
 		case estimate.PublicToken != token:
 			return apperror.New(apperror.ProposalOutdated, "version %d was replaced by version %d", view.Proposal.Version, estimate.Version)
-		case estimate.GetStatusOn(getToday(tx)) == model.EstimateExpired:
+		case estimate.GetStatusAt(tx.Now, tx.Business.TimeZone) == model.EstimateExpired:
 			return newExpiredError(estimate)
 		case !estimate.IsAwaitingDecision():
 			return apperror.New(apperror.ProposalDecided, "estimate %s is already %s", estimate.ID, estimate.Status)

@@ -4,8 +4,6 @@ import (
 	"context"
 	"time"
 
-	"github.com/google/uuid"
-
 	"chalkline/server/internal/apperror"
 	"chalkline/server/internal/database"
 	"chalkline/server/internal/model"
@@ -15,15 +13,15 @@ import (
 const maxZoneOffset = 14 * time.Hour
 
 // ExpireOverdue stores the status expired on undecided estimates whose last valid day has
-// ended in their business's time zone.
+// ended in the time zone that they were sent in.
 func (s *Service) ExpireOverdue(ctx context.Context) error {
 	now := s.DB.Now()
 	var candidates []struct {
-		ID, BusinessID uuid.UUID
-		ValidUntil     model.Date
-		TimeZone       string
+		model.Estimate
+		BusinessTimeZone string
 	}
-	err := s.DB.Query(ctx).Table("estimates").Select("estimates.id, business_id, valid_until, time_zone").
+	err := s.DB.Query(ctx).Table("estimates").
+		Select("estimates.id, business_id, status, valid_until, expiry_time_zone, time_zone AS business_time_zone").
 		Joins("JOIN businesses ON businesses.id = business_id").
 		Where("status IN ('sent', 'viewed') AND valid_until < ?", model.NewDate(now.Add(maxZoneOffset))).
 		Scan(&candidates).Error
@@ -32,7 +30,7 @@ func (s *Service) ExpireOverdue(ctx context.Context) error {
 	}
 
 	for _, candidate := range candidates {
-		if candidate.ValidUntil >= model.NewDate(now.In(model.LoadLocation(candidate.TimeZone))) {
+		if candidate.GetStatusAt(now, candidate.BusinessTimeZone) != model.EstimateExpired {
 			continue
 		}
 		_, err := s.writeEstimate(ctx, candidate.BusinessID, candidate.ID, expireIfOverdue)
@@ -44,7 +42,7 @@ func (s *Service) ExpireOverdue(ctx context.Context) error {
 }
 
 func expireIfOverdue(tx *database.Tx, estimate *model.Estimate) error {
-	status := estimate.GetStatusOn(getToday(tx))
+	status := estimate.GetStatusAt(tx.Now, tx.Business.TimeZone)
 	if status == estimate.Status {
 		return nil
 	}

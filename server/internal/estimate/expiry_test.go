@@ -77,6 +77,57 @@ func TestSweepExpiresEachEstimateAtItsBusinessMidnight(t *testing.T) {
 	assert.Equal(t, []model.TimelineEventKind{model.EventCreated, model.EventSent, model.EventExpired}, kit.ListTimelineKinds(eastern.ID))
 }
 
+func changeTimeZone(owner *testkit.User, timeZone string) {
+	owner.Apply(testkit.NewUpdate(model.EntityBusiness, owner.BusinessID, testkit.JSON{"timeZone": timeZone}, nil))
+}
+
+func TestTimeZoneChangeDoesNotShortenSentProposal(t *testing.T) {
+	kit, owner := testkit.StartBusiness(t)
+	sent := sendValidUntil(t, kit, owner, "2027-03-10")
+	changeTimeZone(owner, "America/New_York")
+	setLocalTime(t, kit, "America/Los_Angeles", "2027-03-10 23:59")
+
+	kit.RunSweeps()
+
+	assert.Equal(t, model.EstimateSent, getProposalStatus(t, kit, sent.PublicToken))
+	assert.NoError(t, kit.App.Estimates.Accept(t.Context(), sent.PublicToken, "Dana"))
+}
+
+func TestTimeZoneChangeDoesNotExtendSentProposal(t *testing.T) {
+	kit, owner := testkit.StartBusiness(t)
+	sent := sendValidUntil(t, kit, owner, "2027-03-10")
+	changeTimeZone(owner, "Pacific/Honolulu")
+	setLocalTime(t, kit, "America/Los_Angeles", "2027-03-11 00:01")
+
+	kit.RunSweeps()
+
+	assert.Equal(t, model.EstimateExpired, testkit.Reload[model.Estimate](kit, sent.ID).Status)
+}
+
+func TestNextVersionExpiresInTheNewTimeZone(t *testing.T) {
+	kit, owner := testkit.StartBusiness(t)
+	first := sendValidUntil(t, kit, owner, "2027-03-10")
+	changeTimeZone(owner, "America/New_York")
+	_, err := kit.App.Estimates.Revise(t.Context(), owner.BusinessID, first.ID, model.EstimateSent, 1)
+	require.NoError(t, err)
+	second := testkit.Decode[model.Estimate](owner.SendEstimate(first.ID, model.DeliveryEmail))
+
+	setLocalTime(t, kit, "America/New_York", "2027-03-11 00:01")
+
+	assert.Equal(t, model.EstimateExpired, getProposalStatus(t, kit, second.PublicToken))
+}
+
+func TestProposalSentBeforeUpgradeKeepsItsExpiry(t *testing.T) {
+	kit, owner := testkit.StartBusiness(t)
+	sent := sendValidUntil(t, kit, owner, "2027-03-10")
+
+	kit.UpgradeFrom(5)
+	changeTimeZone(owner, "America/New_York")
+	setLocalTime(t, kit, "America/Los_Angeles", "2027-03-10 23:59")
+
+	assert.Equal(t, model.EstimateSent, getProposalStatus(t, kit, sent.PublicToken))
+}
+
 func TestAcceptedEstimateNeverExpires(t *testing.T) {
 	kit, owner := testkit.StartBusiness(t)
 	accepted := owner.CreateAcceptedEstimate("100")

@@ -42,9 +42,9 @@ func (s *Service) Send(ctx context.Context, actor model.Actor, id uuid.UUID, inp
 
 		estimate.Status, estimate.SentAt, estimate.PDFPath = model.EstimateSent, &tx.Now, &pdfPath
 		estimate.ProposalURL = new(s.PublicURL + "/p/" + estimate.PublicToken)
-		estimate.FeeDisclosed = proposal.Content.FeeDisclosed
+		estimate.FeeDisclosed, estimate.ExpiryTimeZone = proposal.Content.FeeDisclosed, tx.Business.TimeZone
 		event := newDeliveryEvent(model.EventSent, input.DeliveryChannel, source.client)
-		if err := saveTransition(tx, estimate, event, "sent_at", "pdf_path", "proposal_url", "fee_disclosed"); err != nil {
+		if err := saveTransition(tx, estimate, event, "sent_at", "pdf_path", "proposal_url", "fee_disclosed", "expiry_time_zone"); err != nil {
 			return err
 		}
 		return s.deliverLink(tx, actor, estimate, source.client, event)
@@ -59,7 +59,7 @@ func (s *Service) Send(ctx context.Context, actor model.Actor, id uuid.UUID, inp
 // Resend delivers the link again, to the client's current address, and restarts the follow-up.
 func (s *Service) Resend(ctx context.Context, actor model.Actor, id uuid.UUID, channel model.DeliveryChannel) (*model.Estimate, error) {
 	return s.writeEstimate(ctx, actor.BusinessID, id, func(tx *database.Tx, estimate *model.Estimate) error {
-		if estimate.GetStatusOn(getToday(tx)) == model.EstimateExpired {
+		if estimate.GetStatusAt(tx.Now, tx.Business.TimeZone) == model.EstimateExpired {
 			return newExpiredError(estimate)
 		}
 		if !estimate.IsAwaitingDecision() {

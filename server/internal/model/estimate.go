@@ -1,6 +1,7 @@
 package model
 
 import (
+	"cmp"
 	"crypto/rand"
 	"time"
 
@@ -71,6 +72,8 @@ type Estimate struct {
 	CreatedBy      uuid.UUID       `json:"createdBy"`
 	CreatedAt      time.Time       `json:"createdAt"`
 	UpdatedAt      time.Time       `json:"updatedAt"`
+	// ExpiryTimeZone is the business's time zone at the last Send, in which ValidUntil ends.
+	ExpiryTimeZone string `json:"-"`
 	SyncStamp
 }
 
@@ -79,10 +82,12 @@ func (e *Estimate) IsAwaitingDecision() bool {
 	return e.Status == EstimateSent || e.Status == EstimateViewed
 }
 
-// GetStatusOn returns the status on the business's local date today, which is expired as
-// soon as ValidUntil has passed, even before the expiry sweep has stored that.
-func (e *Estimate) GetStatusOn(today Date) EstimateStatus {
-	if e.IsAwaitingDecision() && e.ValidUntil < today {
+// GetStatusAt returns the status at instant, which is expired as soon as ValidUntil has passed,
+// even before the expiry sweep has stored that. businessTimeZone stands in for a missing
+// ExpiryTimeZone, which an instance of release 1.0 that runs during an upgrade does not set.
+func (e *Estimate) GetStatusAt(instant time.Time, businessTimeZone string) EstimateStatus {
+	location := LoadLocation(cmp.Or(e.ExpiryTimeZone, businessTimeZone))
+	if e.IsAwaitingDecision() && e.ValidUntil < NewDate(instant.In(location)) {
 		return EstimateExpired
 	}
 	return e.Status
