@@ -23,7 +23,7 @@ func (a *App) wireJobs(context.Context) error {
 	}
 	a.Queue = queue.New(a.redis, settings.RedisNamespace, a.Logger)
 	a.Outbox = mail.NewOutbox(a.DB, a.Queue)
-	a.Cleaner = cleanup.NewCleaner(a.Queue, a.Store)
+	a.Cleaner = cleanup.NewCleaner(a.DB, a.Queue, a.Store)
 	a.Worker = worker.New(worker.Options{
 		DB: a.DB, Queue: a.Queue, Redis: a.redis, Logger: a.Logger,
 		SweepInterval: settings.SweepInterval, ShutdownTimeout: settings.ShutdownTimeout,

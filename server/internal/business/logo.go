@@ -25,7 +25,7 @@ func (s *Service) OpenLogo(ctx context.Context, actor model.Actor) (*media.Objec
 
 // ReplaceLogo stores the image in content as the logo. Sent proposals keep the previous one.
 func (s *Service) ReplaceLogo(ctx context.Context, actor model.Actor, content io.Reader) (*model.Business, error) {
-	logoPath, err := media.SaveImage(ctx, s.Store, actor.BusinessID, content)
+	logoPath, err := media.SaveImage(ctx, s.Cleaner, actor.BusinessID, content)
 	if err != nil {
 		return nil, err
 	}
@@ -44,6 +44,11 @@ func (s *Service) DeleteLogo(ctx context.Context, actor model.Actor) (*model.Bus
 func (s *Service) setLogoPath(ctx context.Context, actor model.Actor, logoPath *string) (*model.Business, error) {
 	var business *model.Business
 	err := s.DB.WriteBusiness(ctx, actor.BusinessID, func(tx *database.Tx) error {
+		if logoPath != nil {
+			if err := s.Cleaner.KeepFile(tx, *logoPath); err != nil {
+				return err
+			}
+		}
 		business = tx.Business
 		previousPath := business.LogoPath
 		business.LogoPath = logoPath

@@ -1,4 +1,4 @@
-// Package cleanup deletes files from the media store once their records are gone.
+// Package cleanup deletes the files in the media store that no record names.
 package cleanup
 
 import (
@@ -24,13 +24,14 @@ var (
 
 // Cleaner schedules deletions that run only if their transaction commits.
 type Cleaner struct {
+	db    *database.DB
 	queue *queue.Queue
 	store media.Store
 }
 
 // NewCleaner returns a Cleaner of store.
-func NewCleaner(jobQueue *queue.Queue, store media.Store) *Cleaner {
-	return &Cleaner{queue: jobQueue, store: store}
+func NewCleaner(db *database.DB, jobQueue *queue.Queue, store media.Store) *Cleaner {
+	return &Cleaner{db: db, queue: jobQueue, store: store}
 }
 
 // DeleteFiles schedules the deletion of the files with the given keys.

@@ -33,7 +33,7 @@ func (s *Service) UploadCaptureFile(ctx context.Context, businessID, captureID u
 	if capture.Kind == model.CaptureVoice {
 		saveFile = media.SaveAudio
 	}
-	key, err := saveFile(ctx, s.Store, businessID, content)
+	key, err := saveFile(ctx, s.Cleaner, businessID, content)
 	if err != nil {
 		return "", err
 	}
@@ -58,6 +58,9 @@ func (s *Service) attachFile(ctx context.Context, businessID, captureID uuid.UUI
 		if capture.MediaPath != nil {
 			attachedKey = *capture.MediaPath
 			return s.Cleaner.DeleteFiles(tx, key)
+		}
+		if err := s.Cleaner.KeepFile(tx, key); err != nil {
+			return err
 		}
 		capture.MediaPath, capture.UploadState = &key, model.UploadDone
 		if capture.Kind == model.CaptureVoice && capture.Transcript == nil {

@@ -23,7 +23,7 @@ type SendInput struct {
 
 // Send stores an immutable copy of the draft and, for the e-mail channel, mails its link.
 func (s *Service) Send(ctx context.Context, actor model.Actor, id uuid.UUID, input SendInput) (*model.Estimate, error) {
-	pdfPath, err := media.SavePDF(ctx, s.Store, actor.BusinessID, input.PDF)
+	pdfPath, err := media.SavePDF(ctx, s.Cleaner, actor.BusinessID, input.PDF)
 	if err != nil {
 		return nil, err
 	}
@@ -33,6 +33,9 @@ func (s *Service) Send(ctx context.Context, actor model.Actor, id uuid.UUID, inp
 			return err
 		}
 		if err := source.checkSendable(input, getToday(tx)); err != nil {
+			return err
+		}
+		if err := s.Cleaner.KeepFile(tx, pdfPath); err != nil {
 			return err
 		}
 		proposal := source.newProposal(pdfPath, actor.Email, tx.Now)

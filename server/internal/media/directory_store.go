@@ -8,9 +8,9 @@ import (
 	"io/fs"
 	"os"
 	"path"
-
-	"github.com/google/uuid"
 )
+
+const temporarySuffix = ".tmp"
 
 // DirectoryStore keeps files under one directory. No key can reach outside it.
 type DirectoryStore struct {
@@ -34,7 +34,7 @@ func (s *DirectoryStore) Put(_ context.Context, key string, content io.Reader) e
 	if err := s.root.MkdirAll(path.Dir(key), 0o750); err != nil {
 		return fmt.Errorf("create directory of %q: %w", key, err)
 	}
-	temporaryKey := key + "." + uuid.NewString() + ".tmp"
+	temporaryKey := key + temporarySuffix
 	if err := s.writeFile(temporaryKey, content); err != nil {
 		_ = s.root.Remove(temporaryKey)
 		return fmt.Errorf("write %q: %w", key, err)
@@ -67,10 +67,12 @@ func (s *DirectoryStore) Open(_ context.Context, key string) (*Object, error) {
 	return &Object{ReadSeekCloser: file, Size: info.Size(), ContentType: getContentType(key)}, nil
 }
 
-// Delete implements Store.
+// Delete also removes the temporary file of a Put that a crash interrupted.
 func (s *DirectoryStore) Delete(_ context.Context, key string) error {
-	if err := s.root.Remove(key); !errors.Is(err, fs.ErrNotExist) {
-		return err
+	for _, name := range []string{key + temporarySuffix, key} {
+		if err := s.root.Remove(name); err != nil && !errors.Is(err, fs.ErrNotExist) {
+			return err
+		}
 	}
 	return nil
 }

@@ -28,7 +28,7 @@ var pixelBudget = semaphore.NewWeighted(maxImagePixels)
 // SaveImage checks the type and size of a JPEG or PNG, stores it and returns its key. The image is
 // turned upright and encoded again in its own format, which keeps transparency and drops all
 // metadata, location included.
-func SaveImage(ctx context.Context, store Store, businessID uuid.UUID, content io.Reader) (string, error) {
+func SaveImage(ctx context.Context, store Writer, businessID uuid.UUID, content io.Reader) (string, error) {
 	checked, extension, err := checkUpload(content, imageKind)
 	if err != nil {
 		return "", err

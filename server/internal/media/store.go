@@ -11,10 +11,15 @@ import (
 // ErrNotFound is returned by Store.Open for a key that holds no file.
 var ErrNotFound = errors.New("media file not found")
 
-// Store keeps files under slash-separated keys of the form "<businessID>/<name>.<extension>".
-type Store interface {
+// Writer stores new files.
+type Writer interface {
 	// Put streams content to key. If reading content fails, Put returns that error and stores nothing.
 	Put(ctx context.Context, key string, content io.Reader) error
+}
+
+// Store keeps files under slash-separated keys of the form "<businessID>/<name>.<extension>".
+type Store interface {
+	Writer
 	// Open returns the file at key, or ErrNotFound. The caller closes it.
 	Open(ctx context.Context, key string) (*Object, error)
 	// Delete removes the file at key. A missing file is not an error.

@@ -5,6 +5,8 @@ import (
 	"errors"
 	"io"
 	"net/http/httptest"
+	"os"
+	"path/filepath"
 	"strings"
 	"testing"
 	"testing/iotest"
@@ -125,6 +127,18 @@ func TestStoreDeletesIdempotently(t *testing.T) {
 
 		assertMissing(t, store, "a/photo.jpg")
 	})
+}
+
+func TestDirectoryStoreDeletesThePartialFileOfAnInterruptedPut(t *testing.T) {
+	directory := t.TempDir()
+	store, err := media.NewDirectoryStore(directory)
+	require.NoError(t, err)
+	partialPath := filepath.Join(directory, "note.m4a.tmp")
+	require.NoError(t, os.WriteFile(partialPath, []byte("aud"), 0o600))
+
+	require.NoError(t, store.Delete(t.Context(), "note.m4a"))
+
+	assert.NoFileExists(t, partialPath)
 }
 
 func TestStoreDeletesOneDirectoryOnly(t *testing.T) {

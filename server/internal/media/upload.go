@@ -50,16 +50,16 @@ var (
 )
 
 // SaveAudio checks the type and size of a voice note, streams it to store and returns its key.
-func SaveAudio(ctx context.Context, store Store, businessID uuid.UUID, content io.Reader) (string, error) {
+func SaveAudio(ctx context.Context, store Writer, businessID uuid.UUID, content io.Reader) (string, error) {
 	return saveUnchanged(ctx, store, businessID, content, audioKind)
 }
 
 // SavePDF checks the type and size of a PDF, streams it to store and returns its key.
-func SavePDF(ctx context.Context, store Store, businessID uuid.UUID, content io.Reader) (string, error) {
+func SavePDF(ctx context.Context, store Writer, businessID uuid.UUID, content io.Reader) (string, error) {
 	return saveUnchanged(ctx, store, businessID, content, pdfKind)
 }
 
-func saveUnchanged(ctx context.Context, store Store, businessID uuid.UUID, content io.Reader, kind fileKind) (string, error) {
+func saveUnchanged(ctx context.Context, store Writer, businessID uuid.UUID, content io.Reader, kind fileKind) (string, error) {
 	checked, extension, err := checkUpload(content, kind)
 	if err != nil {
 		return "", err
@@ -68,7 +68,7 @@ func saveUnchanged(ctx context.Context, store Store, businessID uuid.UUID, conte
 }
 
 // putWithNewKey never reuses a key, so a stored file is immutable and safe to cache.
-func putWithNewKey(ctx context.Context, store Store, businessID uuid.UUID, extension string, content io.Reader) (string, error) {
+func putWithNewKey(ctx context.Context, store Writer, businessID uuid.UUID, extension string, content io.Reader) (string, error) {
 	key := businessID.String() + "/" + uuid.NewString() + extension
 	if err := store.Put(ctx, key, content); err != nil {
 		return "", err

@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"chalkline/server/internal/database"
 )
@@ -24,17 +25,42 @@ type Kind[Payload any] struct {
 
 // Enqueue stores a job in tx and dispatches it after the commit.
 func (k Kind[Payload]) Enqueue(q *Queue, tx *database.Tx, payload Payload) error {
-	encoded, err := json.Marshal(payload)
+	job, err := k.newJob(uuid.New(), tx.Now, payload)
 	if err != nil {
-		return fmt.Errorf("encode the payload of a %s job: %w", k.Name, err)
+		return err
 	}
-	job := &Job{ID: uuid.New(), Kind: k.Name, Queue: k.Queue, Payload: encoded, RunAt: tx.Now}
 	tx.AfterCommit(func(ctx context.Context) {
 		if err := q.Dispatch(ctx, job, 0); err != nil {
 			q.logger.WarnContext(ctx, "job is left to the sweep", "error", err)
 		}
 	})
 	return tx.Create(job).Error
+}
+
+// Schedule stores a job that the first sweep after runAt dispatches.
+func (k Kind[Payload]) Schedule(query *gorm.DB, id uuid.UUID, runAt time.Time, payload Payload) error {
+	job, err := k.newJob(id, runAt, payload)
+	if err != nil {
+		return err
+	}
+	return query.Create(job).Error
+}
+
+// Cancel deletes a scheduled job. It fails if a worker has claimed or finished the job.
+func (k Kind[Payload]) Cancel(tx *database.Tx, id uuid.UUID) error {
+	result := tx.Where("id = ? AND attempt_count = 0", id).Delete(&Job{})
+	if result.Error == nil && result.RowsAffected == 0 {
+		return fmt.Errorf("cancel %s job %s: it has already started", k.Name, id)
+	}
+	return result.Error
+}
+
+func (k Kind[Payload]) newJob(id uuid.UUID, runAt time.Time, payload Payload) (*Job, error) {
+	encoded, err := json.Marshal(payload)
+	if err != nil {
+		return nil, fmt.Errorf("encode the payload of a %s job: %w", k.Name, err)
+	}
+	return &Job{ID: id, Kind: k.Name, Queue: k.Queue, Payload: encoded, RunAt: runAt}, nil
 }
 
 // Handler runs the jobs of one Kind.
