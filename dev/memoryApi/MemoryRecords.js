@@ -1,3 +1,4 @@
+import writableFields from '../../src/domain/limits.gen.json';
 import { calculateRoomAreas } from '../../src/domain/rooms';
 import { calculateLineTotal, calculateTotals } from '../../src/domain/totals';
 import { createId } from '../../src/sync/createId';
@@ -7,6 +8,8 @@ import { getDefaults } from './defaults';
 /** The server's records, each stamped with the sync sequence of its last write. */
 export class MemoryRecords {
   rows = new Map();
+  /** Each create and update, with the ids of the record and its parents. */
+  edits = [];
   cursor = 0;
   nextEstimateNumber = 1001;
   pageSize = 2000;
@@ -36,16 +39,31 @@ export class MemoryRecords {
   }
 
   /** Adds a record, filling in the fields that `fields` leaves out. */
-  create(entity, fields = {}) {
+  create(entity, fields = {}, changeId) {
     const givenFields = { id: createId(), ...fields };
-    return this.write(entity, {
+    const record = this.write(entity, {
       ...getDefaults(this, entity, givenFields),
       ...givenFields,
     });
+    this.logEdit(entity, record, record, changeId);
+    return record;
   }
 
-  update(entity, id, fields) {
-    return this.write(entity, { ...this.get(entity, id), ...fields });
+  update(entity, id, fields, changeId) {
+    const record = this.write(entity, { ...this.get(entity, id), ...fields });
+    this.logEdit(entity, record, fields, changeId);
+    return record;
+  }
+
+  logEdit(entity, record, fields, changeId) {
+    if (
+      Object.keys(writableFields[entity] ?? {}).some(name => name in fields)
+    ) {
+      const { id, captureId, estimateId } = record;
+      const { clientId } = this.get('estimate', estimateId) ?? record;
+      const ids = [id, captureId, estimateId, clientId];
+      this.edits.push({ ids, changeId, sequence: this.cursor });
+    }
   }
 
   remove(entity, id) {

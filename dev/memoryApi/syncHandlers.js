@@ -27,12 +27,22 @@ function checkParents(records, change, record) {
 }
 
 function deleteRecord(records, change, record) {
-  const { entity, id, baseFields } = change;
+  const { entity, id, baseFields, baseCursor, baseChangeIds } = change;
   checkParents(records, change, record);
   refuseIf(
     entity === 'estimate' && baseFields.status !== record.status,
     409,
     'estimate_changed',
+  );
+  refuseIf(
+    records.edits.some(
+      ({ ids, sequence, changeId }) =>
+        ids.includes(id) &&
+        sequence > baseCursor &&
+        !baseChangeIds.includes(changeId),
+    ),
+    409,
+    'record_changed',
   );
   refuseIf(
     records
@@ -46,11 +56,11 @@ function deleteRecord(records, change, record) {
 
 /** @returns The overwritten fields. */
 function applyChange(records, change) {
-  const { entity, id, operation, fields, baseFields } = change;
+  const { changeId, entity, id, operation, fields, baseFields } = change;
   const record = records.get(entity, id);
   if (operation === 'create') {
     checkParents(records, change, fields);
-    records.create(entity, { ...fields, id });
+    records.create(entity, { ...fields, id }, changeId);
     return [];
   }
   if (operation === 'delete') {
@@ -62,7 +72,7 @@ function applyChange(records, change) {
   refuseIf(records.isDeleted(id), 410, 'record_deleted');
   refuseIf(!record, 404, 'not_found');
   checkParents(records, change, { ...record, ...fields });
-  records.update(entity, id, fields);
+  records.update(entity, id, fields, changeId);
   return Object.keys(fields)
     .filter(field =>
       [fields, baseFields].every(

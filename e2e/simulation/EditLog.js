@@ -1,3 +1,14 @@
+import { runInWorkspace } from '../../src/store/thunkHelpers';
+
+async function readPulledTexts(phone) {
+  const rows = await phone.dispatch(
+    runInWorkspace(({ replica }) =>
+      replica.database.query('SELECT json FROM records'),
+    ),
+  );
+  return new Set(rows.flatMap(({ json }) => Object.values(JSON.parse(json))));
+}
+
 /**
  * Gives each edit a unique text, and tracks what became of it. An edit is lost unless the server
  * still holds it, a user was shown it in a warning, or a user knowingly replaced or deleted it.
@@ -5,9 +16,11 @@
 export class EditLog {
   edits = [];
   textCount = 0;
-  appliedTexts = new Set();
   settledTexts = new Set();
-  deletedIds = new Set();
+  /** The texts that the server reported as overwritten. A phone hides those of a deleted record. */
+  overwrittenTexts = new Set();
+  /** Each `{id, pulledTexts}`. */
+  deletions = [];
 
   createText() {
     return `text-${++this.textCount}`;
@@ -19,20 +32,19 @@ export class EditLog {
     this.settledTexts.add(edit.replacedText);
   }
 
-  /** A user's deletion settles their own edits within the record. */
-  recordDeletion(phone, id) {
-    this.deletedIds.add(id);
+  /** A user's deletion settles their own edits within the record, and may erase those they pulled. */
+  async recordDeletion(phone, id) {
+    this.deletions.push({ id, pulledTexts: await readPulledTexts(phone) });
     this.edits
       .filter(edit => edit.phone === phone)
       .filter(edit => edit.id === id || edit.ancestorIds.includes(id))
       .forEach(edit => this.settledTexts.add(edit.text));
   }
 
-  recordPush = (changes, results) =>
-    changes
-      .filter((change, index) => results[index].statusCode === 200)
-      .flatMap(({ fields }) => Object.values(fields))
-      .forEach(value => this.appliedTexts.add(value));
+  recordPush = results =>
+    results
+      .flatMap(({ overwrittenFields }) => overwrittenFields)
+      .forEach(({ previousValue }) => this.overwrittenTexts.add(previousValue));
 
   recordWarnings({ failures, overwrites }) {
     const failedValues = failures
@@ -48,17 +60,19 @@ export class EditLog {
   listLostEdits(serverRecords) {
     const serverValues = new Set(serverRecords.flatMap(Object.values));
     const serverIds = new Set(serverRecords.map(({ id }) => id));
-    // A deletion that reaches the server after an edit is the last write.
-    const isDeletedLater = ({ id, ancestorIds, text }) =>
-      this.appliedTexts.has(text) &&
+    const isDeletedKnowingly = ({ id, ancestorIds, text }) =>
       !serverIds.has(id) &&
-      [id, ...ancestorIds].some(deletedId => this.deletedIds.has(deletedId));
+      this.deletions.some(
+        deletion =>
+          [id, ...ancestorIds].includes(deletion.id) &&
+          (deletion.pulledTexts.has(text) || this.overwrittenTexts.has(text)),
+      );
     return this.edits
       .filter(
         edit =>
           !serverValues.has(edit.text) &&
           !this.settledTexts.has(edit.text) &&
-          !isDeletedLater(edit),
+          !isDeletedKnowingly(edit),
       )
       .map(({ phone, ...edit }) => ({ ...edit, phone: phone.name }));
   }

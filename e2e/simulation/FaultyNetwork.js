@@ -14,7 +14,7 @@ export class FaultyNetwork {
 
   /**
    * @param {import('./Random').Random} random
-   * @param {(changes: object[], results: object[]) => void} onPush Sees each push that the server
+   * @param {(results: object[]) => void} onPush Sees each push that the server
    *   answered, whether or not the phone does.
    */
   constructor(random, onPush) {
@@ -39,8 +39,7 @@ export class FaultyNetwork {
     const send = async () => {
       const response = await fetch(url, { method, headers, body });
       if (isPush && response.ok) {
-        const { changes } = JSON.parse(Buffer.from(body));
-        this.onPush(changes, (await response.clone().json()).results);
+        this.onPush((await response.clone().json()).results);
       }
       return response;
     };

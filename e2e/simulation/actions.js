@@ -39,6 +39,7 @@ import {
   synchronize,
 } from '../../src/store/syncStatus';
 import { loadEstimate } from '../../src/store/useEstimateDetails';
+import { isDeletion } from '../../src/sync/changes';
 
 const ROOM = { lengthFt: 12, widthFt: 10, heightFt: 8, openings: 2 };
 
@@ -107,7 +108,7 @@ const editRecord = (pickRecord, updateThunk, textFields) =>
 const deleteRecord = (pickRecord, deleteThunk) =>
   withTarget(pickRecord, async ({ phone, log }, { id }) => {
     await phone.dispatch(deleteThunk(id));
-    log.recordDeletion(phone, id);
+    await log.recordDeletion(phone, id);
   });
 
 const dispatchOn = (pickTarget, createThunk) =>
@@ -125,15 +126,15 @@ async function sendProposal({ phone }, { id: estimateId }) {
 }
 
 /** Takes one of the choices that the sync sheet offers for `failure`. */
-export function resolveFailure({ phone, log, random }, failure) {
+export async function resolveFailure({ phone, log, random }, failure) {
   log.recordWarnings(phone.store.getState().sync);
   const recover =
     failure.reason === 'rejected' ? retryFailedChanges : saveFailedChangesAsNew;
   const resolve = random.pickItem([recover, recover, discardFailedChanges]);
-  if (resolve !== retryFailedChanges) {
-    log.recordDeletion(phone, failure.recordId);
+  await phone.dispatch(resolve(failure.id));
+  if (resolve !== retryFailedChanges || failure.changes.some(isDeletion)) {
+    await log.recordDeletion(phone, failure.recordId);
   }
-  return phone.dispatch(resolve(failure.id));
 }
 
 function restoreOverwrite({ phone, log }, overwrite) {

@@ -633,6 +633,7 @@ components:
         - cursor_ahead
         - read_only_field
         - record_deleted
+        - record_changed
         - parent_not_found
         - client_has_estimates
         - line_item_limit_exceeded
@@ -1529,6 +1530,18 @@ components:
           description: The values that the phone saw before an update; for deleting an estimate, its `status` and `version`.
           type: object
           additionalProperties: true
+        baseCursor:
+          description: >-
+            For a deletion, the cursor that the phone had pulled to when its user confirmed it. The
+            deletion fails with `record_changed` if the record, or one inside it, was created or
+            edited after that cursor. Without `baseCursor` it is not checked.
+          type: integer
+          format: int64
+          minimum: 0
+        baseChangeIds:
+          description: The phone's own changes that `baseCursor` may not include. They do not fail the deletion.
+          type: array
+          items: { $ref: '#/components/schemas/Id' }
 
     PushResult:
       type: object

@@ -18,6 +18,7 @@ import { applyEdits } from './edits';
 import { LIST_ENTITIES, STARTUP_ENTITIES } from './entities';
 import { RecordCache } from './RecordCache';
 import { createReport } from './report';
+import { addDeletionBases, isDeletionWithoutBase } from './staleDeletions';
 import { View } from './View';
 
 const LIST_PAGE_SIZE = 250;
@@ -82,6 +83,9 @@ export class Replica {
       references.map(({ estimateId }) => estimateId),
     );
     this.report([...cache.put(results.flat()), ...estimateKeys, ...changes]);
+    if (changes.some(isDeletionWithoutBase)) {
+      await this.commit(() => ({ changes }));
+    }
   }
 
   /** Resolves once the writes that were already requested have finished. */
@@ -196,13 +200,14 @@ export class Replica {
 
   /** @param {Commit} commit */
   async write({
-    changes = this.view.changes,
+    changes: nextChanges = this.view.changes,
     overwrites = this.overwrites,
     storedRecords = [],
     deletions = [],
     checkpoint,
     statements = [],
   }) {
+    const changes = addDeletionBases(nextChanges, this.checkpoint.cursor);
     const queueDifference = compareLists(this.view.changes, changes);
     // The totals of a changed estimate are computed from all of its line items.
     const loadedKeys = await this.readEstimates(

@@ -4,7 +4,6 @@ import { LiveUpdates } from './LiveUpdates';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
 import { RetryingTask } from './RetryingTask';
-import { isWaitingDeletion } from './staleDeletions';
 import { listReadyUploads, uploadFiles } from './uploads';
 
 /** Edits made within this time share a push. */
@@ -127,10 +126,6 @@ export class SyncEngine {
       if (!this.isMembershipVerified) {
         await this.verifyMembership();
         this.isMembershipVerified = true;
-      }
-      // A deletion is held back if this pull shows that it would erase someone else's work.
-      if (replica.view.changes.some(isWaitingDeletion)) {
-        await this.pullRecords();
       }
       this.assertOnline();
       await pushChanges(replica, api);

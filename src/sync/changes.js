@@ -13,6 +13,8 @@
  * @property {string | null} captureId The capture that the record is, or belongs to.
  * @property {object} fields For an upload, the file's `path` and `mimeType`.
  * @property {object} baseFields The values that the user saw before the change.
+ * @property {number} [baseCursor] For a deletion, the cursor of the records that the user saw.
+ * @property {string[]} [baseChangeIds] For a deletion, the queue's edits within the record.
  * @property {string} createdAt
  * @property {'queued' | 'sent' | 'applied' | 'failed'} state
  * @property {number} [appliedCursor] A pull that reaches this cursor includes the change.
@@ -45,9 +47,18 @@ export function requiresDraft({ entity, operation, estimateId, fields }) {
   );
 }
 
-/** A rejected change is retried under a new `changeId`, so that the server evaluates it again. */
+/**
+ * A rejected change is retried under a new `changeId`, so that the server evaluates it again. A
+ * deletion gets a new base, since its user has seen the record again.
+ */
 export function requeueChange(change) {
-  return { ...change, changeId: createId(), state: 'queued', error: undefined };
+  return {
+    ...change,
+    changeId: createId(),
+    state: 'queued',
+    error: undefined,
+    baseCursor: undefined,
+  };
 }
 
 export function failChange(change, { code, message, fields }) {

@@ -1,7 +1,6 @@
 import { MARK_ALL_DELETED } from '../database/records';
 import { isDeletion, isFailed, isUpload } from './changes';
 import { ENTITIES } from './entities';
-import { failStaleDeletions } from './staleDeletions';
 
 const COLLECTION_ENTITIES = ENTITIES.filter(entity => entity !== 'business');
 
@@ -76,15 +75,13 @@ function removeConfirmedChanges(view, cursor) {
 }
 
 function savePage(replica, page) {
-  return replica.commit(view => {
+  return replica.commit(() => {
     const { cursor, isFirstSyncDone } = replica.checkpoint;
     if (page.cursor === cursor && isFirstSyncDone) {
       return {};
     }
-    const storedRecords = listPulledRecords(page);
     return {
-      changes: failStaleDeletions(view, storedRecords),
-      storedRecords,
+      storedRecords: listPulledRecords(page),
       deletions: page.deletions,
       checkpoint: {
         cursor: page.cursor,

@@ -6,7 +6,8 @@ const MAX_BATCH_COUNT = 500;
 // A character is at most 3 bytes of UTF-8, so a batch stays under the 2 MB body limit.
 const MAX_BATCH_LENGTH = 600_000;
 
-function toWireChange({ changeId, entity, id, operation, fields, baseFields }) {
+function toWireChange(change) {
+  const { changeId, entity, id, operation, fields, baseFields } = change;
   return {
     changeId,
     entity,
@@ -14,6 +15,8 @@ function toWireChange({ changeId, entity, id, operation, fields, baseFields }) {
     operation,
     fields,
     baseFields: operation === 'create' ? {} : baseFields,
+    baseCursor: change.baseCursor,
+    baseChangeIds: change.baseChangeIds,
   };
 }
 

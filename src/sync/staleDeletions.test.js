@@ -1,6 +1,6 @@
 import { MemoryApi } from '../../dev/memoryApi/MemoryApi';
 import { reconnect, startOfflinePhone } from '../../dev/testKit/syncSteps';
-import { deleteCapture } from '../store/captures';
+import { changesTable } from '../database/orderedTables';
 import { deleteClient } from '../store/clients';
 import { deleteEstimate, selectEstimate } from '../store/estimates';
 import {
@@ -14,19 +14,17 @@ import {
   selectSyncErrorCode,
   synchronize,
 } from '../store/syncStatus';
+import { runInWorkspace } from '../store/thunkHelpers';
+import { createId } from './createId';
 
-/** An offline phone with a draft of two lines and a voice note. */
+/** An offline phone with a draft of two lines. */
 async function startWithDraft() {
   const server = new MemoryApi();
   const { records } = server;
   const { id, clientId } = server.addEstimate({ lineItems: [{}, {}] });
-  const voiceNote = records.create('capture', {
-    estimateId: id,
-    kind: 'voice',
-  });
   const phone = await startOfflinePhone(server);
   const lineIds = phone.select(selectLineItems, id).map(line => line.id);
-  return { records, phone, id, clientId, lineIds, voiceNoteId: voiceNote.id };
+  return { records, phone, id, clientId, lineIds };
 }
 
 test('a draft that a teammate added a note to is not deleted', async () => {
@@ -40,6 +38,20 @@ test('a draft that a teammate added a note to is not deleted', async () => {
   expect(phone.select(selectEstimate, id)).toBeDefined();
   expect(phone.select(selectFailures)).toMatchObject([
     { recordId: id, changes: [{ error: { code: 'record_changed' } }] },
+  ]);
+});
+
+test('an edit that reaches the server just before the push holds the deletion', async () => {
+  const { records, phone, lineIds } = await startWithDraft();
+  await phone.dispatch(deleteLineItem(lineIds[0]));
+  phone.server.checkChange = () =>
+    records.update('lineItem', lineIds[0], { qty: 7 });
+
+  await reconnect(phone);
+
+  expect(records.get('lineItem', lineIds[0])).toMatchObject({ qty: 7 });
+  expect(phone.select(selectFailures)).toMatchObject([
+    { changes: [{ error: { code: 'record_changed' } }] },
   ]);
 });
 
@@ -110,14 +122,63 @@ test('a line is deleted although a teammate edited another', async () => {
   expect(records.get('lineItem', lineIds[0])).toBeUndefined();
 });
 
-test('a voice note is deleted although its transcript arrived', async () => {
-  const { records, phone, voiceNoteId } = await startWithDraft();
-  await phone.dispatch(deleteCapture(voiceNoteId));
-  records.update('capture', voiceNoteId, { transcript: 'Twelve by ten.' });
+test('a pull between a deletion and its push does not count as seeing an edit', async () => {
+  const { records, phone, lineIds } = await startWithDraft();
+  phone.server.interceptNext('pullChanges', async handle => {
+    await phone.dispatch(deleteLineItem(lineIds[0]));
+    records.update('lineItem', lineIds[0], { qty: 7 });
+    return handle();
+  });
 
   await reconnect(phone);
+  await phone.dispatch(synchronize());
 
-  expect(records.get('capture', voiceNoteId)).toBeUndefined();
+  expect(records.get('lineItem', lineIds[0]).qty).toBe(7);
+});
+
+describe.each(['queued', 'sent'])('a %s deletion of release 1.0', state => {
+  async function restartWithStoredDeletion() {
+    const { records, phone, id, lineIds } = await startWithDraft();
+    const deletion = {
+      sequence: 1,
+      changeId: createId(),
+      operation: 'delete',
+      entity: 'lineItem',
+      id: lineIds[0],
+      estimateId: id,
+      captureId: null,
+      fields: {},
+      baseFields: {},
+      createdAt: '2027-01-10T17:12:00.000Z',
+      state,
+    };
+    await phone.dispatch(
+      runInWorkspace(({ replica }) =>
+        replica.database.executeBatch(
+          changesTable.buildWrites({ removed: [], added: [deletion] }),
+        ),
+      ),
+    );
+    await phone.restart();
+    return { records, phone, lineId: deletion.id };
+  }
+
+  test('is applied', async () => {
+    const { records, phone, lineId } = await restartWithStoredDeletion();
+
+    await reconnect(phone);
+
+    expect(records.get('lineItem', lineId)).toBeUndefined();
+  });
+
+  test('is held by a teammate’s edit', async () => {
+    const { records, phone, lineId } = await restartWithStoredDeletion();
+    records.update('lineItem', lineId, { qty: 7 });
+
+    await reconnect(phone);
+
+    expect(phone.select(selectFailures)).toMatchObject([{ recordId: lineId }]);
+  });
 });
 
 test('the phone’s own edit, whose response was lost, holds no deletion back', async () => {

@@ -41,6 +41,7 @@ var (
 	BusinessMismatch       = defineCode("business_mismatch", http.StatusConflict)
 	CursorAhead            = defineCode("cursor_ahead", http.StatusConflict)
 	RecordDeleted          = defineCode("record_deleted", http.StatusConflict)
+	RecordChanged          = defineCode("record_changed", http.StatusConflict)
 	ClientHasEstimates     = defineCode("client_has_estimates", http.StatusConflict)
 	EstimateNotDraft       = defineCode("estimate_not_draft", http.StatusConflict)
 	EstimateChanged        = defineCode("estimate_changed", http.StatusConflict)

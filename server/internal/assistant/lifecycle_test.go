@@ -186,3 +186,27 @@ func TestAnotherBusinessCannotGenerateOrCancel(t *testing.T) {
 	f.generate(id, model.MergeReplace).RequireError(apperror.NotFound)
 	f.owner.Post("/generations/"+id.String()+"/cancel", nil).RequireError(apperror.NotFound)
 }
+
+func TestAnUnseenGenerationHoldsTheDeletionOfItsDraft(t *testing.T) {
+	f := newFixture(t)
+	deletion := testkit.NewDeletion(model.EntityEstimate, f.draft.ID)
+	deletion.BaseCursor = new(f.owner.Pull(0).Cursor)
+
+	f.generate(uuid.New(), model.MergeReplace).RequireStatus(http.StatusOK)
+
+	result := f.owner.Push(deletion).Results[0]
+	require.NotNil(t, result.Error)
+	assert.Equal(t, apperror.RecordChanged, result.Error.Code)
+}
+
+func TestAnUnseenTranscriptHoldsNoDeletion(t *testing.T) {
+	f := newFixture(t)
+	deletion := testkit.NewDeletion(model.EntityCapture, f.owner.CreateCapture(f.draft.ID, model.CaptureVoice, nil))
+	deletion.BaseCursor = new(f.owner.Pull(0).Cursor)
+
+	f.owner.UploadFile(deletion.ID, testkit.SampleAudio).RequireStatus(http.StatusOK)
+	f.WaitForJobs()
+
+	require.NotNil(t, testkit.Reload[model.Capture](f.Kit, deletion.ID).Transcript)
+	f.owner.Apply(deletion)
+}

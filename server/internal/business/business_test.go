@@ -121,7 +121,7 @@ func TestRemovedLogoStaysWhileAProposalShowsIt(t *testing.T) {
 	owner.Delete("/business/logo").RequireStatus(http.StatusOK)
 	assert.Contains(t, kit.ListStoredFiles(), logoPath)
 
-	require.NoError(t, kit.App.Estimates.Delete(t.Context(), owner.BusinessID, sent.ID, sent.Status, sent.Version))
+	require.NoError(t, kit.App.Estimates.Delete(t.Context(), owner.BusinessID, sent.ID, sent.Status, sent.Version, nil))
 	assert.Empty(t, kit.ListStoredFiles())
 }
 

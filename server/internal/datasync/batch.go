@@ -27,6 +27,7 @@ type batch struct {
 	roomScans  *recordSet[model.RoomScan]
 
 	countsByEstimateID map[uuid.UUID]*childCounts
+	editsByRecordID    map[uuid.UUID][]edit
 	deletedMediaKeys   []string
 }
 
@@ -42,6 +43,7 @@ func loadBatch(tx *database.Tx, actor model.Actor, changes []api.Change) (*batch
 		captures:           newRecordSet(tx, model.EntityCapture, func(r *model.Capture) (_, _ uuid.UUID) { return r.ID, r.BusinessID }),
 		roomScans:          newRecordSet(tx, model.EntityRoomScan, func(r *model.RoomScan) (_, _ uuid.UUID) { return r.ID, r.BusinessID }),
 		countsByEstimateID: map[uuid.UUID]*childCounts{},
+		editsByRecordID:    map[uuid.UUID][]edit{},
 	}
 	idsByEntity := map[model.Entity][]uuid.UUID{}
 	for _, change := range changes {
@@ -55,6 +57,7 @@ func loadBatch(tx *database.Tx, actor model.Actor, changes []api.Change) (*batch
 		b.lineItems.load(idsByEntity[model.EntityLineItem]...),
 		b.captures.load(idsByEntity[model.EntityCapture]...),
 		b.roomScans.load(idsByEntity[model.EntityRoomScan]...),
+		b.loadEdits(changes),
 	)
 }
 

@@ -10,7 +10,8 @@ import (
 	"chalkline/server/internal/database"
 )
 
-// changeRetention is how long a phone can lose a response and still retry harmlessly.
+// changeRetention is how long a phone can lose a response and still retry harmlessly, and how
+// long an edit holds back a deletion that was made without seeing it.
 const changeRetention = 180 * 24 * time.Hour
 
 // appliedChange is the stored result of a change.
@@ -19,6 +20,9 @@ type appliedChange struct {
 	ChangeID          uuid.UUID
 	OverwrittenFields []api.OverwrittenField `gorm:"serializer:json"`
 	AppliedAt         time.Time
+	SyncSequence      int64
+	// EditedIDs are the records whose deletion would erase the change.
+	EditedIDs []uuid.UUID `gorm:"column:edited_ids;serializer:json"`
 }
 
 // changeLog makes a push idempotent. It keeps applied changes only, so that a refused one can be
@@ -45,16 +49,16 @@ func loadChangeLog(tx *database.Tx, changes []api.Change) (*changeLog, error) {
 	return log, nil
 }
 
-// applyOnce returns the first result of change if it has been applied, and otherwise calls apply.
-func (l *changeLog) applyOnce(change api.Change, apply func(api.Change) ([]api.OverwrittenField, error)) ([]api.OverwrittenField, error) {
+// applyOnce returns the first result of change if it has been applied, and otherwise applies it to b.
+func (l *changeLog) applyOnce(change api.Change, b *batch) ([]api.OverwrittenField, error) {
 	if entry, isApplied := l.entriesByID[change.ChangeID]; isApplied {
 		return entry.OverwrittenFields, nil
 	}
-	overwrittenFields, err := apply(change)
+	overwrittenFields, err := b.applyChange(change)
 	if err != nil {
 		return nil, err
 	}
-	entry := appliedChange{l.tx.Business.ID, change.ChangeID, overwrittenFields, l.tx.Now}
+	entry := appliedChange{l.tx.Business.ID, change.ChangeID, overwrittenFields, l.tx.Now, l.tx.Sequence, b.listEditedIDs(change)}
 	l.entriesByID[change.ChangeID] = entry
 	l.newEntries = append(l.newEntries, entry)
 	return overwrittenFields, nil

@@ -26,7 +26,7 @@ func (s *Service) pushCascadingDeletion(ctx context.Context, actor model.Actor, 
 	if model.Entity(change.Entity) == model.EntityEstimate {
 		record, err = &model.Estimate{}, s.deleteEstimate(ctx, actor.BusinessID, change)
 	} else {
-		record, err = &model.Client{}, s.deleteClient(ctx, actor.BusinessID, change.ID)
+		record, err = &model.Client{}, s.deleteClient(ctx, actor.BusinessID, change)
 	}
 	if apperror.HasCode(err, apperror.NotFound) {
 		var foreignCount int64
@@ -50,13 +50,23 @@ func (s *Service) deleteEstimate(ctx context.Context, businessID uuid.UUID, chan
 	if !hasStatus || !hasVersion {
 		return apperror.NewFieldError("baseFields", apperror.RuleRequired, "deleting an estimate requires baseFields.status and baseFields.version")
 	}
-	return s.Estimates.Delete(ctx, businessID, change.ID, model.EstimateStatus(status), int(version))
+	return s.Estimates.Delete(ctx, businessID, change.ID, model.EstimateStatus(status), int(version), func(tx *database.Tx) error {
+		return checkCascadeSeen(tx, change, change.ID)
+	})
 }
 
-func (s *Service) deleteClient(ctx context.Context, businessID, id uuid.UUID) error {
+func (s *Service) deleteClient(ctx context.Context, businessID uuid.UUID, change api.Change) error {
+	id := change.ID
 	return s.DB.WriteBusiness(ctx, businessID, func(tx *database.Tx) error {
 		client, err := database.FindRecord[model.Client](tx.DB, businessID, id)
 		if err != nil {
+			return err
+		}
+		var estimateIDs []uuid.UUID
+		if err := tx.Model(&model.Estimate{}).Where("client_id = ?", id).Pluck("id", &estimateIDs).Error; err != nil {
+			return err
+		}
+		if err := checkCascadeSeen(tx, change, append(estimateIDs, id)...); err != nil {
 			return err
 		}
 		if err := s.Estimates.DeleteDrafts(tx, id); err != nil {

@@ -34,7 +34,7 @@ type recordWrite[Record any] struct {
 
 func (r entityRules[Record]) applyChange(b *batch, records *recordSet[Record], change api.Change) ([]api.OverwrittenField, error) {
 	if change.Operation == api.ChangeOperationDelete {
-		return nil, r.applyDeletion(b, records, change.ID)
+		return nil, r.applyDeletion(b, records, change)
 	}
 	var write recordWrite[Record]
 	var err error
@@ -85,12 +85,16 @@ func (r entityRules[Record]) mergeChange(write *recordWrite[Record], change api.
 }
 
 // applyDeletion succeeds for a record that is already gone, alone or with its parent.
-func (r entityRules[Record]) applyDeletion(b *batch, records *recordSet[Record], id uuid.UUID) error {
+func (r entityRules[Record]) applyDeletion(b *batch, records *recordSet[Record], deletion api.Change) error {
+	id := deletion.ID
 	if state := records.entries[id].state; state == stateMissing || state == stateDeleted {
 		return nil
 	}
 	record, err := records.find(id, apperror.NotFound)
 	if err != nil {
+		return err
+	}
+	if err := checkEditsSeen(deletion, b.editsByRecordID[id]); err != nil {
 		return err
 	}
 	if r.onDelete != nil {

@@ -52,7 +52,7 @@ func (s *Service) pushBatch(ctx context.Context, actor model.Actor, changes []ap
 			return err
 		}
 		for _, change := range changes {
-			overwrittenFields, err := log.applyOnce(change, batch.applyChange)
+			overwrittenFields, err := log.applyOnce(change, batch)
 			if err := addResult(push, change, overwrittenFields, err); err != nil {
 				return err
 			}

@@ -13,8 +13,19 @@ import (
 
 // Delete removes the estimate with its captures, proposals and files. It returns
 // estimate_changed unless the status and version are the ones that the user saw.
-func (s *Service) Delete(ctx context.Context, businessID, id uuid.UUID, expectedStatus model.EstimateStatus, expectedVersion int) error {
-	_, err := s.closeVersion(ctx, businessID, id, expectedStatus, expectedVersion, s.deleteEstimate)
+// checkDeletable, which may be nil, runs under the business's lock and can refuse the deletion.
+func (s *Service) Delete(
+	ctx context.Context, businessID, id uuid.UUID, expectedStatus model.EstimateStatus, expectedVersion int,
+	checkDeletable func(tx *database.Tx) error,
+) error {
+	_, err := s.closeVersion(ctx, businessID, id, expectedStatus, expectedVersion, func(tx *database.Tx, estimate *model.Estimate) error {
+		if checkDeletable != nil {
+			if err := checkDeletable(tx); err != nil {
+				return err
+			}
+		}
+		return s.deleteEstimate(tx, estimate)
+	})
 	return err
 }
 

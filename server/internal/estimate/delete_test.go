@@ -23,7 +23,7 @@ func TestDeleteRemovesTheRecordsAndFilesAndLeavesATombstone(t *testing.T) {
 	owner.SendEstimate(draft.ID, model.DeliverySMS).RequireStatus(http.StatusOK)
 	require.Len(t, kit.ListStoredFiles(), 2)
 
-	require.NoError(t, kit.App.Estimates.Delete(t.Context(), owner.BusinessID, draft.ID, model.EstimateSent, 1))
+	require.NoError(t, kit.App.Estimates.Delete(t.Context(), owner.BusinessID, draft.ID, model.EstimateSent, 1, nil))
 
 	assert.Empty(t, kit.ListStoredFiles())
 	assert.Zero(t, testkit.CountRecords[model.Capture](kit))
@@ -35,13 +35,13 @@ func TestDeleteRefusesAnEstimateThatWasAcceptedMeanwhile(t *testing.T) {
 	kit, owner := testkit.StartBusiness(t)
 	accepted := owner.CreateAcceptedEstimate("100")
 
-	requireCode(t, apperror.EstimateChanged, kit.App.Estimates.Delete(t.Context(), owner.BusinessID, accepted.ID, model.EstimateSent, 1))
+	requireCode(t, apperror.EstimateChanged, kit.App.Estimates.Delete(t.Context(), owner.BusinessID, accepted.ID, model.EstimateSent, 1, nil))
 }
 
 func TestNumberOfADeletedEstimateIsNotReused(t *testing.T) {
 	kit, owner := testkit.StartBusiness(t)
 	first := owner.CreateDraft()
-	require.NoError(t, kit.App.Estimates.Delete(t.Context(), owner.BusinessID, first.ID, model.EstimateDraft, 1))
+	require.NoError(t, kit.App.Estimates.Delete(t.Context(), owner.BusinessID, first.ID, model.EstimateDraft, 1, nil))
 
 	assert.Equal(t, first.Number+1, owner.CreateDraft().Number)
 }

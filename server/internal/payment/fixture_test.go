@@ -52,7 +52,7 @@ func (f *fixture) reviseEstimate() *testkit.Response {
 }
 
 func (f *fixture) deleteEstimate(t *testing.T) error {
-	return f.App.Estimates.Delete(t.Context(), f.owner.BusinessID, f.estimate.ID, model.EstimateAccepted, 1)
+	return f.App.Estimates.Delete(t.Context(), f.owner.BusinessID, f.estimate.ID, model.EstimateAccepted, 1, nil)
 }
 
 // listPaymentEvents returns the kinds of the timeline's events after the request.
