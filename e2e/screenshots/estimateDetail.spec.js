@@ -127,6 +127,23 @@ test('a bank debit', async ({ page, phone, business, captureScreen }) => {
   await captureScreen('estimate-paid');
 });
 
+test('an older debit fails', async ({
+  page,
+  phone,
+  business,
+  captureScreen,
+}) => {
+  const estimate = await business.createAcceptedEstimate(KITCHEN_JOB);
+  const deposit = await business.requestPayment(estimate, HALF_DEPOSIT);
+  const checkoutUrl = await payRequest(business, deposit, 'bank_debit');
+  await business.requestPayment(estimate);
+  await business.runCheckoutScenario(checkoutUrl, 'fail');
+  await phone.launchApp(business.owner);
+  await openEstimate(page, estimate);
+  await expect(getButton(page, 'Re-send request')).toBeVisible();
+  await captureScreen('estimate-older-payment-failed');
+});
+
 test('expired', async ({ page, phone, business, captureScreen }) => {
   const estimate = await business.createSentEstimate(KITCHEN_JOB);
   await rewriteFirstPull(page, ({ estimates, timelineEvents }) => {

@@ -121,10 +121,43 @@ export function findDeletionBlocker(paymentRequests) {
   ]);
 }
 
-/** The newest request, if it failed and can therefore be sent again. */
-export function findUnresolvedFailure(paymentRequests) {
-  const newestRequest = sortNewestFirst(paymentRequests)[0];
-  return newestRequest?.status === 'failed' ? newestRequest : undefined;
+/** Each request's creation and failure, oldest first. */
+function listRequestSteps(paymentRequests, events) {
+  const getFailureTime = request =>
+    events.find(
+      ({ kind, paymentRequestId }) =>
+        kind === 'payment_failed' && paymentRequestId === request.id,
+    )?.occurredAt ?? request.createdAt;
+  return paymentRequests
+    .flatMap(request => [
+      { request, time: request.createdAt, isFailure: false },
+      ...(request.status === 'failed'
+        ? [{ request, time: getFailureTime(request), isFailure: true }]
+        : []),
+    ])
+    .sort((first, second) => Date.parse(first.time) - Date.parse(second.time));
+}
+
+/**
+ * The latest failed request that has not been sent again. A request made after failures resolves
+ * the one with its amount or, if none has it, all of them.
+ *
+ * @param {object[]} paymentRequests The estimate's requests.
+ * @param {object[]} [events] Its timeline. Without it, a request fails when it is created.
+ */
+export function findUnresolvedFailure(paymentRequests, events = []) {
+  return listRequestSteps(paymentRequests, events).reduce(
+    (failures, { request, isFailure }) => {
+      if (isFailure) {
+        return [request, ...failures];
+      }
+      const resent = failures.find(
+        ({ baseAmount }) => baseAmount === request.baseAmount,
+      );
+      return resent ? failures.filter(failure => failure !== resent) : [];
+    },
+    [],
+  )[0];
 }
 
 /** @returns {object[]} A sorted copy of `paymentRequests`. */

@@ -4,6 +4,7 @@ import {
   calculateBaseAmount,
   findDeletionBlocker,
   findRevisionBlocker,
+  findUnresolvedFailure,
   getRequestTitle,
 } from './payments';
 
@@ -67,3 +68,54 @@ test.each([
     expect(Boolean(findDeletionBlocker([{ status }]))).toBe(blocksDeletion);
   },
 );
+
+describe('the unresolved failure', () => {
+  const getTime = day => `2027-01-0${day}T12:00:00Z`;
+
+  /** @param {[baseAmount: number, createdDay: number, failedDay?: number][]} rows */
+  function findFailureIndex(rows) {
+    const requests = rows.map(([baseAmount, createdDay, failedDay], id) => ({
+      id,
+      baseAmount,
+      createdAt: getTime(createdDay),
+      status: failedDay ? 'failed' : 'requested',
+      failedDay,
+    }));
+    const events = requests
+      .filter(({ failedDay }) => failedDay)
+      .map(({ id, failedDay }) => ({
+        kind: 'payment_failed',
+        paymentRequestId: id,
+        occurredAt: getTime(failedDay),
+      }));
+    return findUnresolvedFailure(requests, events)?.id;
+  }
+
+  test('is a request that failed after a newer one was made', () => {
+    expect(
+      findFailureIndex([
+        [500, 1, 3],
+        [500, 2],
+      ]),
+    ).toBe(0);
+  });
+
+  test('is resolved by a later request of any amount', () => {
+    expect(
+      findFailureIndex([
+        [500, 1, 2],
+        [400, 3],
+      ]),
+    ).toBeUndefined();
+  });
+
+  test('is the other of two once one is sent again', () => {
+    expect(
+      findFailureIndex([
+        [500, 1, 3],
+        [500, 2, 4],
+        [500, 5],
+      ]),
+    ).toBe(0);
+  });
+});

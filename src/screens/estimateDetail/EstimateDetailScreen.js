@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { StepList } from '../../components/StepList';
 import { formatEstimateName } from '../../domain/format';
-import { calculateBalance } from '../../domain/payments';
+import { calculateBalance, findUnresolvedFailure } from '../../domain/payments';
 import { selectTimelineEvents } from '../../store/estimates';
 import { selectPaymentRequests } from '../../store/paymentRequests';
 import { FollowUpCard } from '../followUps/FollowUpCard';
@@ -64,9 +64,14 @@ function EstimateDetail({ estimateId }) {
     estimate.total,
     paymentRequests,
   );
+  const canResend = isAccepted && remainingAmount > 0;
+  const failedRequest = canResend
+    ? findUnresolvedFailure(paymentRequests, events)
+    : undefined;
   const nextStep = useNextStep({
     estimate,
     paymentRequests,
+    failedRequest,
     remainingAmount,
     onOpenSheet: setOpenSheet,
     onOpenRequest: openRequest,
@@ -93,7 +98,7 @@ function EstimateDetail({ estimateId }) {
       <StatusNotice
         records={records}
         events={events}
-        paymentRequests={paymentRequests}
+        failedRequest={failedRequest}
       />
       <FollowUpCard estimate={estimate} client={client} />
       <PaymentsCard
@@ -132,8 +137,7 @@ function EstimateDetail({ estimateId }) {
           records={records}
           onResend={
             selectedRequest.status === 'failed' &&
-            isAccepted &&
-            remainingAmount > 0 &&
+            canResend &&
             resendSelectedRequest
           }
           {...getSheetProps('request')}

@@ -110,6 +110,47 @@ describe('payments', () => {
   });
 });
 
+describe('an older bank debit that fails', () => {
+  async function renderFailedDeposit() {
+    const phone = await renderDetail({
+      paymentRequests: [
+        {
+          amountKind: 'deposit',
+          depositPct: 40,
+          baseAmount: 400,
+          status: 'processing',
+          createdAt: '2027-01-04T17:00:00Z',
+        },
+        { isBalance: true, baseAmount: 600, createdAt: '2027-01-05T17:00:00Z' },
+      ],
+    });
+    const { records } = phone.server;
+    const [{ id, estimateId }] = records.list('paymentRequest');
+    records.update('paymentRequest', id, { status: 'failed' });
+    records.create('timelineEvent', {
+      estimateId,
+      kind: 'payment_failed',
+      paymentRequestId: id,
+      occurredAt: '2027-01-08T17:00:00Z',
+    });
+    return screen.findByRole('alert');
+  }
+
+  test('is named in a banner', async () => {
+    expect(await renderFailedDeposit()).toHaveTextContent(
+      /40% deposit of \$400\.00 failed/,
+    );
+  });
+
+  test('is re-sent with its own amount', async () => {
+    await renderFailedDeposit();
+
+    await pressButton('Re-send request');
+
+    expect(await screen.findByDisplayValue('40')).toBeOnTheScreen();
+  });
+});
+
 describe('actions', () => {
   test('Send again delivers by the chosen channel', async () => {
     const { server } = await renderDetail({ status: 'sent' });

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { Notice } from '../../components/Notice';
 import { formatShortDate, getToday } from '../../domain/dates';
-import { findUnresolvedFailure } from '../../domain/payments';
+import { formatMoney } from '../../domain/format';
+import { getRequestTitle } from '../../domain/payments';
 
 /** The one thing about the estimate, if any, that needs the contractor's attention. */
-export function StatusNotice({ records, events, paymentRequests }) {
+export function StatusNotice({ records, events, failedRequest }) {
   const { business, client, estimate } = records;
   const navigation = useNavigation();
 
@@ -51,14 +52,11 @@ export function StatusNotice({ records, events, paymentRequests }) {
       />
     );
   }
-  if (
-    estimate.status === 'accepted' &&
-    findUnresolvedFailure(paymentRequests)
-  ) {
+  if (failedRequest) {
     return (
       <Notice
         tone="danger"
-        title="The last payment failed."
+        title={`${getRequestTitle(failedRequest)} of ${formatMoney(failedRequest.baseAmount)} failed.`}
         message="Re-send the request so they can try again."
       />
     );

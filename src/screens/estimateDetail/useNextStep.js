@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { findUnresolvedFailure, sortNewestFirst } from '../../domain/payments';
+import { sortNewestFirst } from '../../domain/payments';
 import { useOfflineReason } from '../../store/useOfflineReason';
 import { replaceEstimateScreens } from './estimateNavigation';
 
@@ -9,6 +9,7 @@ import { replaceEstimateScreens } from './estimateNavigation';
  * @param {object} options
  * @param {object} options.estimate
  * @param {object[]} options.paymentRequests
+ * @param {object} [options.failedRequest] The request to send again.
  * @param {number} options.remainingAmount
  * @param {(sheet: 'resend' | 'revise') => void} options.onOpenSheet
  * @param {(requestId: string) => void} options.onOpenRequest
@@ -17,6 +18,7 @@ import { replaceEstimateScreens } from './estimateNavigation';
 export function useNextStep({
   estimate,
   paymentRequests,
+  failedRequest,
   remainingAmount,
   onOpenSheet,
   onOpenRequest,
@@ -38,7 +40,6 @@ export function useNextStep({
         }
       );
     }
-    const failedRequest = findUnresolvedFailure(paymentRequests);
     const requestTitle =
       remainingAmount < estimate.total
         ? 'Request the balance'
