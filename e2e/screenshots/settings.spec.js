@@ -33,6 +33,22 @@ test('Settings and the profile', async ({
   await captureScreen('settings-sign-out-warning');
 });
 
+test.describe('a phone in another time zone', () => {
+  test.use({ timezoneId: 'America/New_York' });
+
+  test('the profile', async ({ page, phone, business, captureScreen }) => {
+    await phone.launchApp(business.owner);
+    await getButton(page, 'Settings').click();
+    await getButton(page, /^Business profile/).click();
+    await getButton(page, 'Use Eastern time').scrollIntoViewIfNeeded();
+    await captureScreen('profile-time-zone-differs');
+
+    await getButton(page, 'Use Eastern time').click();
+    await expect(getField(page, 'Time zone')).toHaveValue('Eastern time');
+    await captureScreen('profile-time-zone-changed');
+  });
+});
+
 test('the team', async ({ page, phone, business, captureScreen }) => {
   await business.addMember();
   await business.owner.callApi('POST', '/invitations', {

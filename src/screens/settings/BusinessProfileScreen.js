@@ -25,6 +25,7 @@ import {
   parseBusinessFormValues,
 } from './BusinessFields';
 import { LogoPicker } from './LogoPicker';
+import { TimeZoneField } from './TimeZoneField';
 import { useOfflineReason } from '../../store/useOfflineReason';
 
 export function BusinessProfileScreen({ navigation }) {
@@ -34,13 +35,20 @@ export function BusinessProfileScreen({ navigation }) {
   const offlineReason = useOfflineReason();
   const { uri } = useLogoUri();
   const [original] = useState(business);
-  const form = useForm({ defaultValues: getBusinessFormValues(original) });
+  const form = useForm({
+    defaultValues: {
+      ...getBusinessFormValues(original),
+      timeZone: original.timeZone,
+    },
+  });
   const draft = useFormDraft('business:profile', form);
 
   const save = useAsyncAction(async values => {
-    await dispatch(
-      updateBusiness({ fields: parseBusinessFormValues(values), original }),
-    );
+    const fields = {
+      ...parseBusinessFormValues(values),
+      timeZone: values.timeZone,
+    };
+    await dispatch(updateBusiness({ fields, original }));
     draft.clearDraft();
     showToast({ message: 'Business profile saved' });
     navigation.goBack();
@@ -70,6 +78,7 @@ export function BusinessProfileScreen({ navigation }) {
       )}
       <RestoredDraftNotice form={form} draft={draft} />
       <BusinessContactFields form={form} isReadOnly={!isOwner} />
+      <TimeZoneField form={form} isReadOnly={!isOwner} />
       <ProposalDefaultFields form={form} isReadOnly={!isOwner} />
     </Screen>
   );
