@@ -30,6 +30,10 @@ test('estimates', async ({ page, phone, business, captureScreen }) => {
   await expect(getButton(page, /^Tom Becker/)).toBeVisible();
   await captureScreen('estimates');
 
+  await page.getByRole('searchbox').fill('a');
+  await expect(getButton(page, /^Show all \d/)).toBeVisible();
+  await captureScreen('estimates-searching');
+
   await phone.setOnline(false);
   await page.getByRole('searchbox').fill('terrazzo');
   await expect(getHeading(page, 'No matches')).toBeVisible();

@@ -1,16 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radii, spacing } from '../theme';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 
 // FlashList's default keeps the first visible row in place, which hides rows that a filter adds above it.
 const NO_SCROLL_ANCHOR = { disabled: true };
-
-const DRAW_DISTANCE = 250;
-// A pooled row is off screen, but renders again with each change of `data`.
-const MAX_POOLED_ROW_COUNT = 1;
 
 const getRecordId = record => record.id;
 
@@ -23,7 +19,6 @@ const getRecordId = record => record.id;
  * @param {import('react').ReactNode} [props.header] scrolls with the rows
  * @param {import('react').ReactElement} [props.emptyState]
  * @param {boolean} [props.hasFloatingButton]
- * @param {boolean} [props.drawsAhead] false draws only the visible rows
  */
 export function CardList({
   data,
@@ -31,7 +26,6 @@ export function CardList({
   header,
   emptyState,
   hasFloatingButton = false,
-  drawsAhead = true,
   ...listProps
 }) {
   const styles = useStyles();
@@ -60,14 +54,12 @@ export function CardList({
       data={data}
       renderItem={renderItem}
       keyExtractor={getRecordId}
-      drawDistance={drawsAhead ? DRAW_DISTANCE : 0}
-      maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
       ListHeaderComponent={
         header ? <View style={styles.header}>{header}</View> : null
       }
       ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }]}
       {...listProps}

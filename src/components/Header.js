@@ -31,6 +31,19 @@ export function HeaderSurface({ isRounded = true, style, children }) {
   );
 }
 
+const LeadingButton = memo(function LeadingButtonView({ leading, onBack }) {
+  const navigation = useNavigation();
+  const goBack = onBack ?? (() => navigation.goBack());
+  const openDrawer = () => navigation.dispatch(DrawerActions.openDrawer());
+  return (
+    <IconButton
+      color="onHeader"
+      onPress={leading === 'menu' ? openDrawer : goBack}
+      {...LEADING_BUTTONS[leading]}
+    />
+  );
+});
+
 /**
  * @param {object} props
  * @param {string} props.title
@@ -47,19 +60,12 @@ export const Header = memo(function HeaderView({
   extension,
 }) {
   const styles = useStyles();
-  const navigation = useNavigation();
-  const goBack = onBack ?? (() => navigation.goBack());
-  const openDrawer = () => navigation.dispatch(DrawerActions.openDrawer());
   return (
     <HeaderSurface isRounded={Boolean(extension)}>
       <View style={styles.bar}>
         <View style={styles.slot}>
           {leading !== 'none' && (
-            <IconButton
-              color="onHeader"
-              onPress={leading === 'menu' ? openDrawer : goBack}
-              {...LEADING_BUTTONS[leading]}
-            />
+            <LeadingButton leading={leading} onBack={onBack} />
           )}
         </View>
         <Text

@@ -1,4 +1,4 @@
-import { startTransition, useOptimistic } from 'react';
+import { useCallback } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radii, sizes, spacing, useIsLargeText } from '../theme';
 import { BareInput } from './BareInput';
@@ -14,15 +14,7 @@ export function SearchField({
 }) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const [text, showText] = useOptimistic(value);
-
-  // Only the field renders with the keystroke; the results follow in an interruptible render.
-  function changeText(nextText) {
-    startTransition(() => {
-      showText(nextText);
-      onChangeText(nextText);
-    });
-  }
+  const clearText = useCallback(() => onChangeText(''), [onChangeText]);
 
   return (
     <View style={styles.pill}>
@@ -31,8 +23,8 @@ export function SearchField({
         role="searchbox"
         aria-label={placeholder}
         placeholder={isLargeText ? 'Search' : placeholder}
-        value={text}
-        onChangeText={changeText}
+        value={value}
+        onChangeText={onChangeText}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -40,13 +32,13 @@ export function SearchField({
         style={styles.input}
         {...inputProps}
       />
-      {text !== '' && (
+      {value !== '' && (
         <IconButton
           icon="close-circle"
           label="Clear search"
           size={20}
           color="textMuted"
-          onPress={() => changeText('')}
+          onPress={clearText}
         />
       )}
     </View>

@@ -1,5 +1,11 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { Keyboard, RefreshControl } from 'react-native';
 import { MemoryApi } from '../../../dev/memoryApi/MemoryApi';
 import { renderApp } from '../../../dev/testKit/renderApp';
 import { typeInto, pressButton } from '../../../dev/testKit/userActions';
@@ -82,4 +88,41 @@ test('a refresh that fails says so', async () => {
   await act(screen.UNSAFE_getByType(RefreshControl).props.onRefresh);
 
   expect(await screen.findByText(/server isn’t answering/)).toBeOnTheScreen();
+});
+
+describe('a search with more matches than fit above the keyboard', () => {
+  async function typeQuery() {
+    const server = new MemoryApi();
+    [1, 2, 3, 4, 5, 6].forEach(number =>
+      server.addEstimate({ number, title: 'Tile', lineItems: [{}] }),
+    );
+    await renderApp({ server, route: 'Estimates' });
+    const field = await screen.findByLabelText(SEARCH_LABEL);
+    await userEvent.type(field, 'tile', { skipBlur: true });
+    return field;
+  }
+  const listJobs = numbers => numbers.map(number => `#${number} · Tile`);
+
+  test('lists the newest four while the field is focused', async () => {
+    await typeQuery();
+
+    await expectListedJobs(listJobs([6, 5, 4, 3]));
+  });
+
+  test('"Show all 6" closes the keyboard', async () => {
+    await typeQuery();
+    const dismiss = jest.spyOn(Keyboard, 'dismiss');
+
+    await pressButton('Show all 6');
+
+    expect(dismiss).toHaveBeenCalled();
+  });
+
+  test('lists every match once the field is left', async () => {
+    const field = await typeQuery();
+
+    fireEvent(field, 'blur');
+
+    await expectListedJobs(listJobs([6, 5, 4, 3, 2, 1]));
+  });
 });

@@ -38,6 +38,11 @@ export function SearchableListScreen({
     listRef.current.scrollToTop();
   }, [query]);
 
+  function startTyping() {
+    listRef.current.scrollToTop();
+    setIsTyping(true);
+  }
+
   function showAll() {
     setQuery('');
     onClearFilters?.();
@@ -52,7 +57,7 @@ export function SearchableListScreen({
           placeholder={searchPlaceholder}
           value={query}
           onChangeText={setQuery}
-          onFocus={() => setIsTyping(true)}
+          onFocus={startTyping}
           onBlur={() => setIsTyping(false)}
         />
       }
@@ -61,6 +66,7 @@ export function SearchableListScreen({
       <SearchResults
         ref={listRef}
         records={records}
+        isTyping={isTyping}
         renderRow={renderRow}
         filters={filters}
         emptyState={
@@ -70,8 +76,6 @@ export function SearchableListScreen({
             emptyState
           )
         }
-        // Each key can replace every drawn row, and a drag closes the keyboard before it scrolls.
-        drawsAhead={!isTyping}
       />
       {createAction && (
         <FloatingButton
