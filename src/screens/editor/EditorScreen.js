@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { Screen } from '../../components/Screen';
@@ -30,45 +30,50 @@ function Editor({ estimateId }) {
   const navigation = useNavigation();
   const scrollRef = useAnimatedRef();
   const estimate = useSelector(state => selectEstimate(state, estimateId));
-  const adjustments = useAdjustments(estimate);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const menuAction = useMemo(
-    () => ({
-      icon: 'dots-horizontal',
-      label: 'More actions',
-      onPress: () => setIsMenuVisible(true),
-    }),
-    [],
-  );
-  const openPreview = useCallback(
-    () => navigation.navigate('ProposalPreview', { estimateId }),
-    [estimateId, navigation],
-  );
 
   return (
-    <Screen
+    <ScreenWithTotals
+      estimate={estimate}
       title={formatEstimateName(estimate)}
-      action={menuAction}
+      action={{
+        icon: 'dots-horizontal',
+        label: 'More actions',
+        onPress: () => setIsMenuVisible(true),
+      }}
       scrollRef={scrollRef}
-      footer={
-        <TotalsFooter
-          totals={adjustments.totals}
-          disabledReason={adjustments.blockingReason}
-          onPreview={openPreview}
-        />
-      }
+      onPreview={() => navigation.navigate('ProposalPreview', { estimateId })}
     >
       <SyncBanner />
       <GenerationRunningNotice estimateId={estimateId} />
       <JobCard estimateId={estimateId} />
       <ScopeCard estimateId={estimateId} scopeText={estimate.scopeText} />
       <LineItemSection estimateId={estimateId} scrollRef={scrollRef} />
-      <AdjustmentsCard estimate={estimate} adjustments={adjustments} />
       <EstimateActionsSheet
         estimateId={estimateId}
         isVisible={isMenuVisible}
         onClose={() => setIsMenuVisible(false)}
       />
+    </ScreenWithTotals>
+  );
+}
+
+/** Holds the typed discount and tax rate, so that a keystroke in them does not render `children`. */
+function ScreenWithTotals({ estimate, onPreview, children, ...screenProps }) {
+  const adjustments = useAdjustments(estimate);
+  return (
+    <Screen
+      footer={
+        <TotalsFooter
+          totals={adjustments.totals}
+          disabledReason={adjustments.blockingReason}
+          onPreview={onPreview}
+        />
+      }
+      {...screenProps}
+    >
+      {children}
+      <AdjustmentsCard estimate={estimate} adjustments={adjustments} />
     </Screen>
   );
 }

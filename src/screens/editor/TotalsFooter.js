@@ -5,6 +5,10 @@ import { Text } from '../../components/Text';
 import { formatMoney } from '../../domain/format';
 import { spacing } from '../../theme';
 
+function Term({ label, amount }) {
+  return <Text variant="caption">{`${label} ${formatMoney(amount)}`}</Text>;
+}
+
 /**
  * @param {object} props
  * @param {ReturnType<import('../../domain/totals').calculateTotals>} props.totals
@@ -13,20 +17,14 @@ import { spacing } from '../../theme';
  */
 export function TotalsFooter({ totals, disabledReason, onPreview }) {
   const total = formatMoney(totals.total);
-  const terms = [
-    `Subtotal ${formatMoney(totals.subtotal)}`,
-    totals.appliedDiscount > 0 &&
-      `Discount ${formatMoney(-totals.appliedDiscount)}`,
-    `Tax ${formatMoney(totals.taxAmt)}`,
-  ].filter(Boolean);
   return (
     <>
       <Row justify="space-between" isWrapping gap={0} style={styles.terms}>
-        {terms.map(term => (
-          <Text key={term} variant="caption">
-            {term}
-          </Text>
-        ))}
+        <Term label="Subtotal" amount={totals.subtotal} />
+        {totals.appliedDiscount > 0 && (
+          <Term label="Discount" amount={-totals.appliedDiscount} />
+        )}
+        <Term label="Tax" amount={totals.taxAmt} />
       </Row>
       <Row justify="space-between" isWrapping gap={spacing.sm}>
         <View
