@@ -71,3 +71,8 @@ textarea:focus {
   display: flex !important;
   content-visibility: hidden;
 }
+
+/* The browser build of react-native-sortables filters every row through a transparent shadow. */
+[style*='drop-shadow(rgba(0, 0, 0, 0)'] {
+  filter: none !important;
+}
