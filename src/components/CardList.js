@@ -70,15 +70,15 @@ export function CardList({
 const useStyles = makeStyles(({ colors }) => ({
   content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.gap },
   header: { gap: spacing.sm, paddingBottom: spacing.sm },
+  // Neighbors share a border, so a recycled row keeps its height and is not measured again.
   row: {
+    marginTop: -1,
     borderWidth: 1,
-    borderTopWidth: 0,
     borderColor: colors.border,
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
   firstRow: {
-    borderTopWidth: 1,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },

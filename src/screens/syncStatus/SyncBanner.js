@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Notice } from '../../components/Notice';
 import { Column } from '../../components/Stack';
@@ -78,7 +78,7 @@ function useReviewNotice() {
 }
 
 /** Says what has not reached the server. Renders nothing when all is well. */
-export function SyncBanner({ style }) {
+export const SyncBanner = memo(function SyncBannerView({ style }) {
   const connectionNotice = useConnectionNotice();
   const reviewNotice = useReviewNotice();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -102,4 +102,4 @@ export function SyncBanner({ style }) {
       />
     </>
   );
-}
+});
