@@ -13,7 +13,9 @@ import { selectPaymentRequests } from '../../store/paymentRequests';
 import { selectAccount } from '../../store/session';
 import { EstimateGate } from '../estimateDetail/EstimateGate';
 import { useEstimateRecords } from '../estimateDetail/useEstimateRecords';
-import { RequestPaymentForm } from './RequestPaymentForm';
+import { PaymentFields } from './PaymentFields';
+import { PaymentFormProvider } from './PaymentFormProvider';
+import { SendRequestFooter } from './SendRequestFooter';
 
 const TITLE = 'Request payment';
 
@@ -91,7 +93,7 @@ function RequestPayment({ estimateId, resendRequestId }) {
     ({ id }) => id === resendRequestId,
   );
   return (
-    <RequestPaymentForm
+    <PaymentFormProvider
       requestId={requestId}
       records={records}
       remainingAmount={remainingAmount}
@@ -101,7 +103,11 @@ function RequestPayment({ estimateId, resendRequestId }) {
           : DEFAULT_PAYMENT_FORM
       }
       draftKey={draftKey}
-    />
+    >
+      <Screen title={TITLE} footer={<SendRequestFooter />}>
+        <PaymentFields />
+      </Screen>
+    </PaymentFormProvider>
   );
 }
 

@@ -1,7 +1,12 @@
+import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
+import { findFeeBreakdown } from '../../domain/fees';
 import { describeError } from '../../store/errors';
+import { useOfflineReason } from '../../store/useOfflineReason';
+import { usePaymentForm } from './PaymentFormProvider';
+import { UndisclosedFeeSheet } from './UndisclosedFeeSheet';
 
 const UNANSWERED_CODES = ['timeout', 'network_error'];
 
@@ -15,36 +20,59 @@ function describeRecipient({ email, phone }) {
   return email ? `By e-mail to ${email}` : `Opens a text to ${phone}`;
 }
 
-/**
- * @param {object} props
- * @param {object} props.client
- * @param {string} [props.disabledReason]
- * @param {ReturnType<typeof import('./useServerPreview').useServerPreview>} props.serverPreview
- * @param {{isPending: boolean, error: Error | null}} props.sending
- * @param {() => void} props.onSend
- */
-export function SendRequestFooter({
-  client,
-  disabledReason,
+function getDisabledReason({
+  records,
+  quote,
+  isFeeUndisclosed,
+  isOwner,
   serverPreview,
-  sending,
-  onSend,
 }) {
-  const { preview, error: previewError, refresh } = serverPreview;
-  const previewReason = previewError
-    ? 'The fee isn’t confirmed yet'
-    : 'Confirming the fee…';
-  const reason = disabledReason ?? (preview ? undefined : previewReason);
+  if (!records.business.payoutReady) {
+    return 'Payouts need to be set up first';
+  }
+  if (quote.amountError) {
+    return 'Check the amount to request';
+  }
+  if (quote.methods.length === 0) {
+    return 'Choose at least one way to pay';
+  }
+  if (isFeeUndisclosed && !isOwner) {
+    return 'Ask the owner to send this request';
+  }
+  if (serverPreview.error) {
+    return 'The fee isn’t confirmed yet';
+  }
+  return serverPreview.preview ? undefined : 'Confirming the fee…';
+}
+
+/** The Send button, with why it is disabled or why sending failed. */
+export function SendRequestFooter() {
+  const form = usePaymentForm();
+  const { records, quote, isFeeUndisclosed, serverPreview, sending } = form;
+  const reason = useOfflineReason() ?? getDisabledReason(form);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const cardFee = findFeeBreakdown(quote.feeBreakdowns, 'credit_card');
+
+  function send() {
+    setIsConfirming(false);
+    sending.run(quote.input, serverPreview.preview);
+  }
+
+  function coverFee() {
+    setIsConfirming(false);
+    form.changeValue('feePayer', 'contractor');
+  }
+
   return (
     <>
-      {previewError && (
+      {serverPreview.error && (
         <Notice
           tone="danger"
-          message={describeError(previewError)}
-          action={{ label: 'Retry', onPress: refresh }}
+          message={describeError(serverPreview.error)}
+          action={{ label: 'Retry', onPress: serverPreview.refresh }}
         />
       )}
-      {sending.error && !previewError && (
+      {sending.error && !serverPreview.error && (
         <Notice tone="danger" message={describeSendError(sending.error)} />
       )}
       <Button
@@ -52,11 +80,21 @@ export function SendRequestFooter({
         icon="send"
         isLoading={sending.isPending}
         isDisabled={Boolean(reason)}
-        onPress={onSend}
+        onPress={isFeeUndisclosed ? () => setIsConfirming(true) : send}
       />
       <Text variant="caption" align="center" numberOfLines={2}>
-        {reason ?? describeRecipient(client)}
+        {reason ?? describeRecipient(records.client)}
       </Text>
+      {cardFee && (
+        <UndisclosedFeeSheet
+          isVisible={isConfirming && Boolean(serverPreview.preview)}
+          onClose={() => setIsConfirming(false)}
+          clientName={records.client.name}
+          feeAmount={cardFee.feeAmount}
+          onConfirm={send}
+          onCoverFee={coverFee}
+        />
+      )}
     </>
   );
 }
