@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Chalkline API
-  version: 1.0.0
+  version: 1.1.0
   description: |
     The API of the phone app. Amounts are JSON numbers in US dollars. The client's
     pages (`/p/…`) and the processor's webhook are not part of this contract.
