@@ -65,6 +65,7 @@ function getPaymentRequestDefaults(fields, { records, createdAt }) {
     linkUrl: `${estimate.proposalUrl}/payments/${fields.id}`,
     createdAt,
     paidAt: isPaid ? createdAt : null,
+    failedAt: fields.status === 'failed' ? createdAt : null,
   };
 }
 

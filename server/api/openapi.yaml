@@ -1287,6 +1287,7 @@ components:
           linkUrl,
           createdAt,
           paidAt,
+          failedAt,
         ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
@@ -1328,6 +1329,7 @@ components:
         linkUrl: { type: string }
         createdAt: { type: string, format: date-time }
         paidAt: { type: string, format: date-time, nullable: true }
+        failedAt: { type: string, format: date-time, nullable: true }
 
     TimelineEvent:
       type: object

@@ -121,32 +121,36 @@ export function findDeletionBlocker(paymentRequests) {
   ]);
 }
 
-/** Each request's creation and failure, oldest first. */
-function listRequestSteps(paymentRequests, events) {
-  const getFailureTime = request =>
-    events.find(
-      ({ kind, paymentRequestId }) =>
-        kind === 'payment_failed' && paymentRequestId === request.id,
-    )?.occurredAt ?? request.createdAt;
+/** Whether the estimate is accepted, and some of its total is neither paid nor requested. */
+export function canRequestPayment({ status, total }, paymentRequests) {
+  return (
+    status === 'accepted' &&
+    calculateBalance(total, paymentRequests).remainingAmount > 0
+  );
+}
+
+/** Each request's creation and failure, oldest first. Release 1.0 recorded no `failedAt`. */
+function listRequestSteps(paymentRequests) {
   return paymentRequests
-    .flatMap(request => [
-      { request, time: request.createdAt, isFailure: false },
-      ...(request.status === 'failed'
-        ? [{ request, time: getFailureTime(request), isFailure: true }]
-        : []),
-    ])
+    .flatMap(request => {
+      const { status, createdAt, failedAt } = request;
+      const creation = { request, time: createdAt, isFailure: false };
+      const failure = { request, time: failedAt ?? createdAt, isFailure: true };
+      return status === 'failed' ? [creation, failure] : [creation];
+    })
     .sort((first, second) => Date.parse(first.time) - Date.parse(second.time));
 }
 
 /**
- * The latest failed request that has not been sent again. A request made after failures resolves
- * the one with its amount or, if none has it, all of them.
+ * The latest failed request that has not been sent again, while some of the total is left to
+ * request. A request made after failures resolves the one with its amount or, if none has it, all
+ * of them.
  *
+ * @param {{status: string, total: number}} estimate
  * @param {object[]} paymentRequests The estimate's requests.
- * @param {object[]} [events] Its timeline. Without it, a request fails when it is created.
  */
-export function findUnresolvedFailure(paymentRequests, events = []) {
-  return listRequestSteps(paymentRequests, events).reduce(
+export function findUnresolvedFailure(estimate, paymentRequests) {
+  const [latestFailure] = listRequestSteps(paymentRequests).reduce(
     (failures, { request, isFailure }) => {
       if (isFailure) {
         return [request, ...failures];
@@ -157,7 +161,10 @@ export function findUnresolvedFailure(paymentRequests, events = []) {
       return resent ? failures.filter(failure => failure !== resent) : [];
     },
     [],
-  )[0];
+  );
+  return latestFailure && canRequestPayment(estimate, paymentRequests)
+    ? latestFailure
+    : undefined;
 }
 
 /** @returns {object[]} A sorted copy of `paymentRequests`. */

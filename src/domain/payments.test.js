@@ -79,16 +79,10 @@ describe('the unresolved failure', () => {
       baseAmount,
       createdAt: getTime(createdDay),
       status: failedDay ? 'failed' : 'requested',
-      failedDay,
+      failedAt: failedDay ? getTime(failedDay) : null,
     }));
-    const events = requests
-      .filter(({ failedDay }) => failedDay)
-      .map(({ id, failedDay }) => ({
-        kind: 'payment_failed',
-        paymentRequestId: id,
-        occurredAt: getTime(failedDay),
-      }));
-    return findUnresolvedFailure(requests, events)?.id;
+    const estimate = { status: 'accepted', total: 1000 };
+    return findUnresolvedFailure(estimate, requests)?.id;
   }
 
   test('is a request that failed after a newer one was made', () => {
@@ -105,6 +99,15 @@ describe('the unresolved failure', () => {
       findFailureIndex([
         [500, 1, 2],
         [400, 3],
+      ]),
+    ).toBeUndefined();
+  });
+
+  test('is none once other requests cover the total', () => {
+    expect(
+      findFailureIndex([
+        [500, 1, 3],
+        [1000, 2],
       ]),
     ).toBeUndefined();
   });

@@ -46,14 +46,14 @@ export function getEstimateBadge(estimate, paymentRequests = []) {
   if (calculateBalance(estimate.total, paymentRequests).isPaidInFull) {
     return { label: 'Paid', tone: 'success', icon: 'check' };
   }
+  if (findUnresolvedFailure(estimate, paymentRequests)) {
+    return { label: 'Payment failed', tone: 'danger' };
+  }
   if (paymentRequests.some(({ status }) => status === 'requested')) {
     return { label: 'Payment due', tone: 'warning' };
   }
   if (paymentRequests.some(isOpenRequest)) {
     return PAYMENT_BADGES.processing;
-  }
-  if (findUnresolvedFailure(paymentRequests)) {
-    return { label: 'Payment failed', tone: 'danger' };
   }
   const paidRequests = paymentRequests.filter(
     ({ status }) => status === 'paid',

@@ -22,6 +22,27 @@ test.each([
   ).toBe(expected);
 });
 
+test.each(['requested', 'processing', 'paid'])(
+  'a deposit that fails after a balance is %s is labeled Payment failed',
+  balanceStatus => {
+    const requests = [
+      {
+        ...createRequest('failed', 400, 'deposit'),
+        createdAt: '2027-01-04T12:00:00Z',
+        failedAt: '2027-01-12T12:00:00Z',
+      },
+      createRequest(balanceStatus, 600, 'full'),
+    ];
+
+    const badge = getEstimateBadge(
+      { status: 'accepted', total: 1000 },
+      requests,
+    );
+
+    expect(badge.label).toBe('Payment failed');
+  },
+);
+
 test('Home counts viewed as sent, and leaves out estimates paid in full', () => {
   const estimates = [
     { id: 'draft', status: 'draft', total: 10.1 },

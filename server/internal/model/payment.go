@@ -96,6 +96,7 @@ type PaymentRequest struct {
 	LinkURL         string           `json:"linkUrl"`
 	CreatedAt       time.Time        `json:"createdAt"`
 	PaidAt          *time.Time       `json:"paidAt"`
+	FailedAt        *time.Time       `json:"failedAt"`
 	// EstimateDeleted marks a request that outlived its estimate. Sync omits it.
 	EstimateDeleted bool `json:"-"`
 	FeeRates

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
@@ -96,9 +97,9 @@ func (s *Service) recordPayment(tx *database.Tx, checkout *model.Checkout, reque
 	}
 
 	previous := *request
-	applyPayment(request, current)
+	applyPayment(request, current, tx.Now)
 	err := tx.UpdateRecord(request, "provider_ref", "status", "client_charge", "fee_amount", "net_payout",
-		"paid_method", "paid_at", "refunded_amount", "failure_reason")
+		"paid_method", "paid_at", "refunded_amount", "failure_reason", "failed_at")
 	if err != nil {
 		return err
 	}
@@ -157,17 +158,17 @@ func updateTimelinePayout(tx *database.Tx, request *model.PaymentRequest) error 
 func resetPayment(request *model.PaymentRequest) {
 	preview := request.FeeBreakdowns[0]
 	request.ClientCharge, request.FeeAmount, request.NetPayout = preview.ClientCharge, preview.FeeAmount, preview.NetPayout
-	request.PaidMethod, request.PaidAt, request.FailureReason = nil, nil, nil
+	request.PaidMethod, request.PaidAt, request.FailureReason, request.FailedAt = nil, nil, nil, nil
 	request.RefundedAmount = decimal.Zero
 }
 
-func applyPayment(request *model.PaymentRequest, current Payment) {
+func applyPayment(request *model.PaymentRequest, current Payment, now time.Time) {
 	resetPayment(request)
 	switch current.State {
 	case model.CheckoutProcessing:
 		request.Status = model.PaymentProcessing
 	case model.CheckoutFailed:
-		request.Status, request.FailureReason = model.PaymentFailed, &current.FailureReason
+		request.Status, request.FailureReason, request.FailedAt = model.PaymentFailed, &current.FailureReason, &now
 	default:
 		request.Status = model.PaymentPaid
 		if current.RefundedAmount.GreaterThanOrEqual(current.ChargedAmount) {

@@ -3,6 +3,7 @@ package payment_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/shopspring/decimal"
 	"github.com/stretchr/testify/assert"
@@ -96,6 +97,33 @@ func TestBankDebitFailsAfterItWasPaid(t *testing.T) {
 	assert.Nil(t, failed.PaidAt)
 	assert.Equal(t, "Insufficient funds", *failed.FailureReason)
 	assert.Equal(t, []model.TimelineEventKind{model.EventPaymentProcessing, model.EventPaymentPaid, model.EventPaymentFailed}, f.listPaymentEvents())
+}
+
+func TestFailedRequestHasTheTimeOfItsFailure(t *testing.T) {
+	f := newFixture(t, "2000")
+	request := f.requestPayment()
+	f.Clock.Advance(time.Hour)
+
+	failed := f.PayRequest(request, fakeprocessor.ScenarioBankDebit, fakeprocessor.ScenarioFail)
+
+	require.NotNil(t, failed.FailedAt)
+	assert.WithinDuration(t, f.Clock.Now(), *failed.FailedAt, 0)
+}
+
+func TestUpgradeSendsPhonesTheTimeOfAFailure(t *testing.T) {
+	f := newFixture(t, "1000")
+	f.PayRequest(f.requestPayment(buildFixedAmount(100)), fakeprocessor.ScenarioCreditCard)
+	request := f.requestPayment()
+	f.Clock.Advance(time.Hour)
+	f.PayRequest(request, fakeprocessor.ScenarioBankDebit, fakeprocessor.ScenarioFail)
+	cursor := f.owner.Pull(0).Cursor
+
+	f.UpgradeFrom(5)
+
+	requests := f.owner.Pull(cursor).PaymentRequests
+	require.Len(t, requests, 1)
+	require.NotNil(t, requests[0].FailedAt)
+	assert.WithinDuration(t, f.Clock.Now(), *requests[0].FailedAt, 0)
 }
 
 func TestFailureIsMailedToBothParties(t *testing.T) {

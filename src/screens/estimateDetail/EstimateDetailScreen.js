@@ -7,7 +7,11 @@ import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { StepList } from '../../components/StepList';
 import { formatEstimateName } from '../../domain/format';
-import { calculateBalance, findUnresolvedFailure } from '../../domain/payments';
+import {
+  calculateBalance,
+  canRequestPayment,
+  findUnresolvedFailure,
+} from '../../domain/payments';
 import { selectTimelineEvents } from '../../store/estimates';
 import { selectPaymentRequests } from '../../store/paymentRequests';
 import { FollowUpCard } from '../followUps/FollowUpCard';
@@ -64,10 +68,7 @@ function EstimateDetail({ estimateId }) {
     estimate.total,
     paymentRequests,
   );
-  const canResend = isAccepted && remainingAmount > 0;
-  const failedRequest = canResend
-    ? findUnresolvedFailure(paymentRequests, events)
-    : undefined;
+  const failedRequest = findUnresolvedFailure(estimate, paymentRequests);
   const nextStep = useNextStep({
     estimate,
     paymentRequests,
@@ -137,7 +138,7 @@ function EstimateDetail({ estimateId }) {
           records={records}
           onResend={
             selectedRequest.status === 'failed' &&
-            canResend &&
+            canRequestPayment(estimate, paymentRequests) &&
             resendSelectedRequest
           }
           {...getSheetProps('request')}
