@@ -1,9 +1,22 @@
-import { useCallback } from 'react';
-import { View } from 'react-native';
+import { useCallback, useEffect, useRef } from 'react';
+import { Keyboard, Platform, View } from 'react-native';
 import { makeStyles, radii, sizes, spacing, useIsLargeText } from '../theme';
 import { BareInput } from './BareInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+
+/** Android's Back button hides the keyboard but leaves the input focused, as if typing went on. */
+function useBlurOnKeyboardHide(inputRef) {
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = Keyboard.addListener('keyboardDidHide', () =>
+      inputRef.current?.blur(),
+    );
+    return () => subscription.remove();
+  }, [inputRef]);
+}
 
 /** @param {{placeholder: string, value: string, onChangeText: (text: string) => void}} props `placeholder` is also the accessible name */
 export function SearchField({
@@ -15,11 +28,14 @@ export function SearchField({
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const clearText = useCallback(() => onChangeText(''), [onChangeText]);
+  const inputRef = useRef(null);
+  useBlurOnKeyboardHide(inputRef);
 
   return (
     <View style={styles.pill}>
       <Icon name="magnify" color="textMuted" />
       <BareInput
+        ref={inputRef}
         role="searchbox"
         aria-label={placeholder}
         placeholder={isLargeText ? 'Search' : placeholder}
