@@ -33,7 +33,7 @@ export function ClientsScreen({ navigation }) {
   return (
     <SearchableListScreen
       title="Clients"
-      searchPlaceholder="Search name, address or phone"
+      searchPlaceholder="Search name, street or phone"
       search={search}
       renderRow={renderRow}
       createAction={

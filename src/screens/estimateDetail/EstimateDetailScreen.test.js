@@ -135,7 +135,7 @@ describe('an older bank debit that fails', () => {
 
   test('is named in a banner', async () => {
     expect(await renderFailedDeposit()).toHaveTextContent(
-      /40% deposit of \$400\.00 failed/,
+      /The \$400\.00 deposit failed/,
     );
   });
 

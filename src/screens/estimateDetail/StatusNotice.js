@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Notice } from '../../components/Notice';
 import { formatShortDate, getToday } from '../../domain/dates';
 import { formatMoney } from '../../domain/format';
-import { getRequestTitle } from '../../domain/payments';
+import { getEventLabel } from './timelineSteps';
 
 /** The one thing about the estimate, if any, that needs the contractor's attention. */
 export function StatusNotice({ records, events, failedRequest }) {
@@ -56,8 +56,8 @@ export function StatusNotice({ records, events, failedRequest }) {
     return (
       <Notice
         tone="danger"
-        title={`${getRequestTitle(failedRequest)} of ${formatMoney(failedRequest.baseAmount)} failed.`}
-        message="Re-send the request so they can try again."
+        title={`The ${formatMoney(failedRequest.baseAmount)} ${getEventLabel(failedRequest).toLowerCase()} failed.`}
+        message="Send a new request so they can try again."
       />
     );
   }

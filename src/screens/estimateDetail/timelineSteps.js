@@ -14,7 +14,8 @@ function describeDelivery(verb, { deliveryChannel, detail }) {
   };
 }
 
-function getEventLabel(request) {
+/** `Deposit`, `Balance` or `Payment`. */
+export function getEventLabel(request) {
   const isNamed = request?.amountKind === 'deposit' || request?.isBalance;
   return isNamed ? getAmountLabel(request) : GENERIC_LABEL;
 }
