@@ -130,15 +130,11 @@ test('an expired proposal with long text', async ({
   business,
   capturePage,
 }) => {
-  // Kiritimati is 25 hours ahead of Pago Pago, so moving there passes any of Pago Pago's dates.
-  const timeZone = 'Pacific/Pago_Pago';
   await business.updateRecord('business', business.id, {
-    timeZone,
     name: 'Wolfeschlegelsteinhausen-Bergerdorff Hardwood, Tile & Stone LLC',
   });
-  const { proposalUrl } = await business.createSentEstimate({
+  const estimate = await business.createSentEstimate({
     title: 'Replace every floor in all three towers, including the lobbies',
-    validUntil: new Date().toLocaleDateString('en-CA', { timeZone }),
     lineItems: [
       {
         description: 'Đặng Łódź Иван 王 porcelain, 12″ × 24″, ⅜″ <b>',
@@ -148,11 +144,9 @@ test('an expired proposal with long text', async ({
       },
     ],
   });
-  await business.updateRecord('business', business.id, {
-    timeZone: 'Pacific/Kiritimati',
-  });
+  business.expireProposal(estimate);
 
-  await page.goto(proposalUrl);
+  await page.goto(estimate.proposalUrl);
   await capturePage('expired', 'This proposal has expired');
 });
 

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
@@ -160,6 +161,17 @@ export class Business {
       form,
     });
     return { ...(await this.getEstimate(id)), client };
+  }
+
+  /** Moves `validUntil` of a sent estimate into the past, which the API refuses to do. */
+  expireProposal({ id }) {
+    execFileSync('psql', [
+      '--command',
+      `UPDATE estimates SET valid_until = current_date - 2 WHERE id = '${id}';
+       UPDATE proposals SET content = jsonb_set(content, '{validUntil}', to_jsonb(current_date - 2))
+       WHERE estimate_id = '${id}'`,
+      process.env.SERVER_DATABASE_URL,
+    ]);
   }
 
   async createAcceptedEstimate(options) {

@@ -50,6 +50,7 @@ export default async function startServers() {
   await assertPrerequisites();
   process.env.CHROMIUM_PATH = findChromium();
   if (process.env.PREVIEW_URL) {
+    process.env.SERVER_DATABASE_URL = readSettings().databaseUrl;
     return undefined;
   }
 
@@ -65,8 +66,8 @@ export default async function startServers() {
   ]);
 
   async function stopServers() {
-    for (const { value: server } of results) {
-      await server?.stop();
+    for (const { value } of results) {
+      await value?.stop();
     }
   }
 
@@ -75,5 +76,7 @@ export default async function startServers() {
     await stopServers();
     throw failure.reason;
   }
+  const [, { value: server }] = results;
+  process.env.SERVER_DATABASE_URL = server.databaseUrl;
   return stopServers;
 }
