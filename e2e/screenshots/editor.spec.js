@@ -84,6 +84,7 @@ test('editor', async ({ page, phone, business, captureScreen }) => {
   await phone.setOnline(false);
   await getField(page, 'Discount').fill('9,000');
   await expect(page.getByText('Fix the discount first')).toBeVisible();
+  await page.getByText('Valid until').scrollIntoViewIfNeeded();
   await captureScreen('editor-discount-error');
 });
 

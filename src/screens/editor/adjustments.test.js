@@ -4,6 +4,7 @@ import {
   runScreenReaderAction,
 } from '../../../dev/testKit/renderEditor';
 import { findButton, typeInto } from '../../../dev/testKit/userActions';
+import { CodedError } from '../../api/CodedError';
 import { selectEstimate, updateEstimate } from '../../store/estimates';
 import { addLineItems } from '../../store/lineItems';
 import { Replica } from '../../sync/Replica';
@@ -127,5 +128,46 @@ describe('a discount that is still being typed', () => {
     fireEvent(field, 'blur');
 
     expect(field).toHaveDisplayValue('20.00');
+  });
+
+  test('is saved when it returns to the last saved value during a slow save', async () => {
+    const { phone, field, editSpy, waitUntilSaved } = await typeDiscount();
+    await waitUntilSaved();
+    fireEvent.changeText(field, '12.55');
+    act(() => phone.controls.setForeground(false));
+
+    fireEvent.changeText(field, '12.5');
+    fireEvent(field, 'blur');
+    await Promise.all(editSpy.mock.results.map(({ value }) => value));
+
+    expect(phone.select(selectEstimate, phone.estimate.id).discountAmt).toBe(
+      12.5,
+    );
+  });
+
+  test('is kept after a failed save, and saved when the field is left', async () => {
+    const { field, editSpy, waitUntilSaved } = await typeDiscount();
+    editSpy.mockRejectedValueOnce(
+      new CodedError('storage_failed', 'disk full'),
+    );
+    await screen.findByText(/Couldn’t save on this phone/);
+
+    fireEvent(field, 'blur');
+
+    expect(field).toHaveDisplayValue('12.5');
+    await waitUntilSaved();
+  });
+
+  test('is saved again when it is retyped over a later change', async () => {
+    const { phone, field, waitUntilSaved } = await typeDiscount();
+    await waitUntilSaved();
+    const fields = { discountAmt: 20 };
+    await phone.dispatch(updateEstimate({ id: phone.estimate.id, fields }));
+    await screen.findByLabelText('Total $80.00');
+
+    ['12.', '12.5'].forEach(text => fireEvent.changeText(field, text));
+
+    expect(screen.getByLabelText('Total $87.50')).toBeOnTheScreen();
+    await waitUntilSaved();
   });
 });

@@ -20,9 +20,8 @@ export function useNumberField(
 ) {
   const dispatch = useDispatch();
   const storedValue = estimate[field];
-  // `{text, fallbackValue}`; `fallbackValue` applies while `text` is refused.
+  // `{text, fallbackValue, savedValue}`; `fallbackValue` applies while `text` is refused.
   const [entry, setEntry] = useState(null);
-  const [submittedValue, setSubmittedValue] = useState(null);
   const [isFocused, setIsFocused] = useState(false);
   const valueAtFocus = useRef(storedValue);
 
@@ -35,22 +34,25 @@ export function useNumberField(
 
   async function saveValue(value) {
     const fields = { [field]: value };
-    await dispatch(updateEstimate({ id: estimate.id, fields })).catch(
-      showErrorToast,
-    );
-    setSubmittedValue(value);
+    try {
+      await dispatch(updateEstimate({ id: estimate.id, fields }));
+      setEntry(current =>
+        current === entry ? { ...entry, savedValue: value } : current,
+      );
+    } catch (saveError) {
+      showErrorToast(saveError);
+    }
   }
 
   const text = entry?.text ?? (storedValue ? formatValue(storedValue) : '');
   // Refused text also becomes valid without a keystroke, when the line items change.
   const error = getError(text);
   const typedValue = entry && (error ? entry.fallbackValue : parseValue(text));
-  const unsavedValue = typedValue === submittedValue ? null : typedValue;
+  const unsavedValue = typedValue === entry?.savedValue ? null : typedValue;
   useDeferredSave(unsavedValue, saveValue, isFocused);
 
   if (entry && !isFocused && !error && unsavedValue === null) {
     setEntry(null);
-    setSubmittedValue(null);
   }
 
   // Refused text such as "200" must not leave its valid prefix "20" saved.
