@@ -16,6 +16,13 @@ const MAX_ROW_COUNT_WHILE_TYPING = 5;
 
 const dismissKeyboard = () => Keyboard.dismiss();
 
+/** A screen reader and a mouse wheel scroll without a drag. */
+function dismissKeyboardIfScrolled({ nativeEvent }) {
+  if (nativeEvent.contentOffset.y > 0) {
+    dismissKeyboard();
+  }
+}
+
 /** As tall as the window: Android reports a drag, which closes the keyboard, only in a list that can scroll. */
 function ShowAllFooter({ recordCount }) {
   const { height } = useWindowDimensions();
@@ -76,6 +83,7 @@ export const SearchResults = memo(function SearchResultsView({
       ListFooterComponent={
         isTruncated ? <ShowAllFooter recordCount={records.length} /> : null
       }
+      onScroll={isTruncated ? dismissKeyboardIfScrolled : undefined}
       emptyState={isLoaded ? emptyState : <SkeletonRows rowCount={6} />}
       hasFloatingButton
       refreshing={refresh.isPending}

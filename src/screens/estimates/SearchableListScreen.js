@@ -35,11 +35,11 @@ export function SearchableListScreen({
   const records = search(query);
 
   useEffect(() => {
-    listRef.current.scrollToTop();
+    listRef.current.scrollToTop({ animated: false });
   }, [query]);
 
   function startTyping() {
-    listRef.current.scrollToTop();
+    listRef.current.scrollToTop({ animated: false });
     setIsTyping(true);
   }
 
@@ -77,7 +77,7 @@ export function SearchableListScreen({
           )
         }
       />
-      {createAction && (
+      {createAction && !isTyping && (
         <FloatingButton
           title={createAction.label}
           onPress={createAction.onPress}
