@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { getButton, openSection } from '../support/navigation';
+import { getButton } from '../support/navigation';
 import { seedSampleJobs } from './sampleJobs';
 
 // Runs in the page before the app. Leaves each query for a page of estimates unanswered.
@@ -27,6 +27,15 @@ function holdListQueries({ hasCachedSummary }) {
   });
 }
 
+// Runs in the page. Opening the database again reads what a restart would find.
+async function readCachedSummary(databaseName) {
+  const database = await window.phone.device.sqlite.openDatabase(databaseName);
+  const [row] = await database.query(
+    "SELECT json FROM properties WHERE name = 'homeSummary'",
+  );
+  return row?.json ?? '';
+}
+
 test('screens that wait for the phone’s database', async ({
   page,
   phone,
@@ -36,8 +45,12 @@ test('screens that wait for the phone’s database', async ({
   const skeleton = page.getByRole('progressbar', { name: 'Loading' });
   await seedSampleJobs(business);
   await phone.launchApp(business.owner);
-  await openSection(page, 'Estimates');
-  await expect(getButton(page, /^Tom Becker/)).toBeVisible();
+  await expect(page.getByText('2 due')).toBeVisible();
+  const { userId } = await business.owner.callApi('GET', '/me');
+  const databaseName = `${userId}_${business.id}.db`;
+  await expect
+    .poll(() => page.evaluate(readCachedSummary, databaseName))
+    .toContain('Marcus Oyelaran');
   await page.addInitScript(holdListQueries, { hasCachedSummary: true });
   await phone.restartApp();
 
