@@ -1,34 +1,10 @@
 import fc from 'fast-check';
+import {
+  createWalls,
+  L_SHAPE,
+  RECTANGLE,
+} from '../../dev/standIns/sampleRooms';
 import { deriveRoom } from './roomGeometry';
-
-const METERS_PER_FOOT = 0.3048;
-const RECTANGLE = [
-  [0, 0],
-  [12, 0],
-  [12, 10],
-  [0, 10],
-];
-const L_SHAPE = [
-  [0, 0],
-  [16, 0],
-  [16, 6],
-  [10, 6],
-  [10, 12],
-  [0, 12],
-];
-
-/** Builds 8 ft walls through `corners`, given in feet and rotated by `angle` radians. */
-function createWalls(corners, angle = 0) {
-  const points = corners.map(([x, y]) => ({
-    x: (x * Math.cos(angle) - y * Math.sin(angle)) * METERS_PER_FOOT + 3,
-    y: (x * Math.sin(angle) + y * Math.cos(angle)) * METERS_PER_FOOT - 7,
-  }));
-  return points.map((start, index) => ({
-    start,
-    end: points[(index + 1) % points.length],
-    height: 8 * METERS_PER_FOOT,
-  }));
-}
 
 function deriveFromWalls(walls) {
   return deriveRoom({ walls, openings: [] });
