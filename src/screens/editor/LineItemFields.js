@@ -31,6 +31,8 @@ export function LineItemFields({ form, estimateId }) {
   const [unit, quantitySource] = useWatch({
     control,
     name: ['unit', 'quantitySource'],
+    // Otherwise `unit` also matches `unitPrice`.
+    exact: true,
   });
   const [isMeasuring, setIsMeasuring] = useState(false);
   const clearQuantitySource = () =>

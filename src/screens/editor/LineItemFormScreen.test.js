@@ -1,6 +1,12 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { findLine, renderEditor } from '../../../dev/testKit/renderEditor';
 import { pressButton, typeInto } from '../../../dev/testKit/userActions';
+import * as prices from '../../domain/prices';
 
 const LABOR = { description: 'Labor', qty: 3, unit: 'hr', unitPrice: 85 };
 const LISTED_LABOR = { name: 'Labor', unit: 'hr', unitPrice: 90 };
@@ -26,6 +32,17 @@ test('half an hour at 85.00 is 42.50', async () => {
   await typeInto('Quantity', '0.5');
 
   expect(await screen.findByLabelText('Line total $42.50')).toBeOnTheScreen();
+});
+
+test('a keystroke in the unit price does not render the category field', async () => {
+  await openLaborForm();
+  const priceField = await screen.findByLabelText('Unit price');
+  const listSuggestions = jest.spyOn(prices, 'listCategorySuggestions');
+
+  fireEvent.changeText(priceField, '90');
+
+  expect(await screen.findByLabelText('Line total $270.00')).toBeOnTheScreen();
+  expect(listSuggestions).not.toHaveBeenCalled();
 });
 
 test.each([

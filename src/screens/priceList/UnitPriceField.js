@@ -9,7 +9,7 @@ const PRICE_RULES = createAmountRules(LIMITS.priceItem.unitPrice, {
 
 /** The form's `unitPrice`, labeled with its `unit`. @param {{control: import('react-hook-form').Control}} props */
 export function UnitPriceField({ control }) {
-  const unit = useWatch({ control, name: 'unit' });
+  const unit = useWatch({ control, name: 'unit', exact: true });
   return (
     <FormField
       control={control}
