@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback } from 'react';
+import { Fragment, useCallback, useMemo } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radii, spacing } from '../theme';
@@ -8,6 +8,12 @@ import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 // FlashList's default keeps the first visible row in place, which hides rows that a filter adds above it.
 const NO_SCROLL_ANCHOR = { disabled: true };
 
+/**
+ * This many rows are drawn in the list's header, in one render. FlashList measures each row that
+ * it adds and then renders again, which is too slow for rows that change with every keystroke.
+ */
+export const LEADING_ROW_COUNT = 5;
+
 const getRecordId = record => record.id;
 
 /**
@@ -15,7 +21,7 @@ const getRecordId = record => record.id;
  * Other props go to the FlashList.
  * @param {object} props
  * @param {Array<{id: string}>} props.data
- * @param {(item: *, index: number) => import('react').ReactNode} props.renderRow keep it stable, so that unchanged rows are skipped
+ * @param {(item: *) => import('react').ReactNode} props.renderRow keep it stable, so that unchanged rows are skipped
  * @param {import('react').ReactNode} [props.header] scrolls with the rows
  * @param {import('react').ReactElement} [props.emptyState]
  * @param {boolean} [props.hasFloatingButton]
@@ -32,32 +38,40 @@ export function CardList({
   const paddingBottom =
     useSafeAreaInsets().bottom +
     (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : spacing.gutter);
+  const virtualizedItems = useMemo(() => data.slice(LEADING_ROW_COUNT), [data]);
+  const [firstItem] = data;
   const lastItem = data[data.length - 1];
 
   const renderItem = useCallback(
-    ({ item, index }) => (
+    ({ item }) => (
       <View
         style={[
           styles.row,
-          index === 0 && styles.firstRow,
+          item === firstItem && styles.firstRow,
           item === lastItem && styles.lastRow,
         ]}
       >
-        {renderRow(item, index)}
+        {renderRow(item)}
       </View>
     ),
-    [lastItem, renderRow, styles],
+    [firstItem, lastItem, renderRow, styles],
   );
 
   return (
     <FlashList
-      data={data}
+      data={virtualizedItems}
       renderItem={renderItem}
       keyExtractor={getRecordId}
       ListHeaderComponent={
-        header ? <View style={styles.header}>{header}</View> : null
+        <>
+          {header ? <View style={styles.header}>{header}</View> : null}
+          {data.slice(0, LEADING_ROW_COUNT).map((item, index) => (
+            // Keyed by index, so that another record reuses the row's views.
+            <Fragment key={index}>{renderItem({ item })}</Fragment>
+          ))}
+          {data.length === 0 && emptyState}
+        </>
       }
-      ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
-import { CardList } from '../../components/CardList';
+import { CardList, LEADING_ROW_COUNT } from '../../components/CardList';
 import { SkeletonRows } from '../../components/Skeleton';
 import { formatNumber } from '../../domain/format';
 import { selectAreListsLoaded, synchronize } from '../../store/syncStatus';
@@ -12,7 +12,7 @@ import { showErrorToast } from '../forms/showErrorToast';
 import { SyncBanner } from '../syncStatus/SyncBanner';
 
 /** About as many as fit above a keyboard. "Show all" counts as one. */
-const MAX_ROW_COUNT_WHILE_TYPING = 5;
+const MAX_ROW_COUNT_WHILE_TYPING = LEADING_ROW_COUNT;
 
 const dismissKeyboard = () => Keyboard.dismiss();
 
