@@ -40,8 +40,7 @@ export function PaymentFields() {
       />
       {values.isCardAllowed && (
         <RequestPayerChoice
-          quote={quote}
-          rates={business}
+          value={quote.feePayer}
           isLocked={!isOwner}
           onChange={changeValue}
         />

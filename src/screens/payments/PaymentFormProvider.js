@@ -69,6 +69,7 @@ export function PaymentFormProvider({
   });
   const serverPreview = useServerPreview(localQuote, {
     remainingAmount,
+    typedText: values.fixedAmount + values.depositPct,
     isEnabled: business.payoutReady,
   });
   const quote = applyPreview(localQuote, serverPreview.preview);

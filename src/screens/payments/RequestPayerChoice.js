@@ -7,29 +7,37 @@ import { Text } from '../../components/Text';
 import { calculateCardFee } from '../../domain/fees';
 import { spacing, useIsLargeText } from '../../theme';
 import { formatFigure } from './formatFigure';
+import { usePaymentForm } from './PaymentFormProvider';
 
 const PAYER_TITLES = { contractor: 'I do', client: 'My client' };
+
+/** Reads the quote itself, so that a keystroke does not render the card around it. */
+function NetPayout({ feePayer }) {
+  const { quote, records } = usePaymentForm();
+  const netPayout = quote.amountError
+    ? null
+    : calculateCardFee(quote.baseAmount, feePayer, records.business).netPayout;
+  return (
+    <Text variant="captionStrong" isTabular>
+      {formatFigure(netPayout)}
+    </Text>
+  );
+}
 
 /**
  * Who covers the fee on one request, with the net payout of each answer.
  *
  * @param {object} props
- * @param {import('../../domain/paymentQuote').PaymentQuote} props.quote
- * @param {import('../../domain/fees').FeeRates} props.rates
+ * @param {import('../../domain/fees').FeePayer} props.value
  * @param {boolean} props.isLocked
  * @param {(name: 'feePayer', value: import('../../domain/fees').FeePayer) => void} props.onChange
  */
 export const RequestPayerChoice = memo(function RequestPayerChoiceView({
-  quote,
-  rates,
+  value,
   isLocked,
   onChange,
 }) {
   const isLargeText = useIsLargeText();
-  const getNetPayout = feePayer =>
-    quote.amountError
-      ? null
-      : calculateCardFee(quote.baseAmount, feePayer, rates).netPayout;
 
   return (
     <Column gap={spacing.sm}>
@@ -48,16 +56,13 @@ export const RequestPayerChoice = memo(function RequestPayerChoiceView({
             key={feePayer}
             title={title}
             isCompact
-            isSelected={feePayer === quote.feePayer}
+            isSelected={feePayer === value}
             isDisabled={isLocked}
             onPress={() => onChange('feePayer', feePayer)}
             style={!isLargeText && styles.flexible}
           >
             <Text variant="caption">
-              You get{' '}
-              <Text variant="captionStrong" isTabular>
-                {formatFigure(getNetPayout(feePayer))}
-              </Text>
+              You get <NetPayout feePayer={feePayer} />
             </Text>
           </RadioCard>
         ))}

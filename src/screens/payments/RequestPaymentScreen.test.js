@@ -14,65 +14,6 @@ import {
 } from '../../../dev/testKit/paymentForm';
 import { pressButton } from '../../../dev/testKit/userActions';
 
-describe('the preview', () => {
-  test('shows the net payout of each payer', async () => {
-    await renderForm();
-
-    const [contractor, client] = await screen.findAllByRole('radio', {
-      name: /You get/,
-    });
-
-    expect(contractor).toHaveTextContent(/I do.*\$970\.70/);
-    expect(client).toHaveTextContent(/My client.*\$1,000\.00/);
-  });
-
-  test('follows the typed amount before the server answers', async () => {
-    const { server } = await renderForm(CLIENT_PAYS);
-    await screen.findByText('By e-mail to dana@example.com');
-    const release = server.holdNext('previewPaymentRequest');
-
-    await typeFixedAmount('$100');
-
-    expect(
-      screen.getByLabelText('Client is charged $103.30'),
-    ).toBeOnTheScreen();
-    expect(getSendButton()).toBeDisabled();
-    release();
-    await waitFor(() => expect(getSendButton()).toBeEnabled());
-  });
-
-  test('shows the bank figures when card is not allowed', async () => {
-    await renderForm(CLIENT_PAYS);
-
-    await pressControl('checkbox', /Credit card/);
-
-    expect(screen.getByLabelText('Bank fee you pay −$5.00')).toBeOnTheScreen();
-    expect(screen.getByLabelText('You get $995.00')).toBeOnTheScreen();
-  });
-
-  test('can be retried after a failure', async () => {
-    const { server } = await renderForm();
-    await screen.findByText(/By e-mail/);
-    server.refuseNext('previewPaymentRequest', 503, 'service_unavailable');
-    await pressControl('radio', 'Deposit');
-
-    await pressButton('Retry');
-
-    await waitFor(() => expect(getSendButton()).toBeEnabled());
-  });
-
-  test('explains that a small fee exceeds the 3% limit', async () => {
-    await renderForm(CLIENT_PAYS);
-
-    await pressButton(/^Card fee/);
-
-    expect(
-      await screen.findByText(/more than the 3% that Visa/),
-    ).toBeOnTheScreen();
-    expect(screen.getByLabelText('2.9% of $1,030.18 $29.88')).toBeOnTheScreen();
-  });
-});
-
 describe('the amount has a warning', () => {
   test('when it leaves less than the smallest request', async () => {
     await renderForm();

@@ -58,6 +58,8 @@ export function SendRequestFooter() {
     sending.run(quote.input, serverPreview.preview);
   }
 
+  const confirmOrSend = isFeeUndisclosed ? () => setIsConfirming(true) : send;
+
   function coverFee() {
     setIsConfirming(false);
     form.changeValue('feePayer', 'contractor');
@@ -80,7 +82,8 @@ export function SendRequestFooter() {
         icon="send"
         isLoading={sending.isPending}
         isDisabled={Boolean(reason)}
-        onPress={isFeeUndisclosed ? () => setIsConfirming(true) : send}
+        // Without a new function, the disabled button skips the renders of typing.
+        onPress={reason ? undefined : confirmOrSend}
       />
       <Text variant="caption" align="center" numberOfLines={2}>
         {reason ?? describeRecipient(records.client)}

@@ -4,7 +4,7 @@ import { areFeeBreakdownsEqual } from '../../domain/fees';
 import { previewPaymentRequest } from '../../store/paymentRequests';
 import { selectIsOnline, synchronize } from '../../store/syncStatus';
 
-const DEBOUNCE_MS = 150;
+const TYPING_PAUSE_MS = 300;
 
 /**
  * A preview that differs from `quote` or `remainingAmount` means that the phone missed a change.
@@ -23,26 +23,33 @@ async function fetchPreview(dispatch, { quote, remainingAmount }) {
 
 /**
  * The server's preview of `quote`. It is dropped as soon as the quote or the balance changes,
- * so it never describes anything but what is on screen.
+ * so it never describes anything but what is on screen. It is requested at once after a tap, and
+ * after a pause when `typedText` changed, so that Send does not flicker between keystrokes.
  *
  * @param {import('../../domain/paymentQuote').PaymentQuote} quote From `useLocalQuote`.
- * @param {{remainingAmount: number, isEnabled: boolean}} options
+ * @param {{remainingAmount: number, typedText: string, isEnabled: boolean}} options
  * @returns {{preview?: object, error?: Error, refresh: () => void}}
  */
-export function useServerPreview(quote, { remainingAmount, isEnabled }) {
+export function useServerPreview(
+  quote,
+  { remainingAmount, typedText, isEnabled },
+) {
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
   const [attempt, setAttempt] = useState(0);
   const [result, setResult] = useState({});
-  const delayMs = useRef(0);
+  const previousText = useRef(typedText);
   const canPreview = isEnabled && isOnline && Boolean(quote.input);
   const query = useMemo(
     () => (canPreview ? { quote, remainingAmount, attempt } : null),
     [attempt, canPreview, quote, remainingAmount],
   );
+  const isAnswered = result.query === query;
 
   useEffect(() => {
-    if (!query) {
+    const delayMs = typedText === previousText.current ? 0 : TYPING_PAUSE_MS;
+    previousText.current = typedText;
+    if (!query || isAnswered) {
       return undefined;
     }
     let isCurrent = true;
@@ -54,14 +61,13 @@ export function useServerPreview(quote, { remainingAmount, isEnabled }) {
       if (isCurrent) {
         setResult({ query, ...outcome });
       }
-    }, delayMs.current);
-    delayMs.current = DEBOUNCE_MS;
+    }, delayMs);
     return () => {
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [dispatch, query]);
+  }, [dispatch, isAnswered, query, typedText]);
 
-  const { preview, error } = result.query === query ? result : {};
+  const { preview, error } = isAnswered ? result : {};
   return { preview, error, refresh: () => setAttempt(attempt + 1) };
 }
