@@ -5,6 +5,7 @@ import {
   fillLineItem,
   getLine,
   launchEditor,
+  listServerDescriptions,
 } from './support/editorSteps';
 import { getAmountRow, openEstimate } from './support/estimateSteps';
 import { expect, test } from './support/fixtures';
@@ -13,13 +14,6 @@ import { getButton, getField, pressInSheet } from './support/navigation';
 const THREE_LINES = ['Remove tile', 'Level subfloor', 'Install plank'].map(
   description => ({ description, qty: 1, unit: 'ea', unitPrice: 100 }),
 );
-
-async function listServerDescriptions(business) {
-  const { lineItems } = await business.pullRecords();
-  return lineItems
-    .sort((left, right) => left.position - right.position)
-    .map(lineItem => lineItem.description);
-}
 
 test('half a cent rounds up on the phone and the server', async ({
   page,

@@ -4,6 +4,9 @@ import { expect } from '@playwright/test';
 import { openEstimate } from './estimateSteps';
 import { getButton, getField } from './navigation';
 
+const SCROLL_STEP_TIMEOUT_MS = 200;
+const SCROLL_TIMEOUT_MS = 60000;
+
 /** Seeds a draft with `options`, launches the app and opens the draft in the editor. */
 export async function launchEditor({ page, phone, business }, options) {
   const draft = await business.createDraft({
@@ -19,6 +22,17 @@ export async function launchEditor({ page, phone, business }, options) {
 /** The button of the line item whose description starts with `description`. */
 export function getLine(page, description) {
   return getButton(page, new RegExp(`^${description}`));
+}
+
+/** Scrolls the editor by `stepY` points at a time until `locator` is in the viewport. */
+export async function scrollUntilInViewport(locator, stepY) {
+  const page = locator.page();
+  const { width, height } = page.viewportSize();
+  await page.mouse.move(width / 2, height / 2);
+  await expect(async () => {
+    await page.mouse.wheel(0, stepY);
+    await expect(locator).toBeInViewport({ timeout: SCROLL_STEP_TIMEOUT_MS });
+  }).toPass({ intervals: [0], timeout: SCROLL_TIMEOUT_MS });
 }
 
 export async function fillLineItem(
@@ -60,4 +74,12 @@ export async function createRoom(business, estimate, room) {
   await business.createRecords('roomScan', [
     { captureId: capture.id, heightFt: 8, openings: 1, ...room },
   ]);
+}
+
+/** The descriptions of the business's line items on the server, in order. */
+export async function listServerDescriptions(business) {
+  const { lineItems } = await business.pullRecords();
+  return lineItems
+    .sort((left, right) => left.position - right.position)
+    .map(lineItem => lineItem.description);
 }

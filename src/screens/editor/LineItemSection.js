@@ -21,8 +21,7 @@ import { spacing } from '../../theme';
 import { showErrorToast } from '../forms/showErrorToast';
 import { LineItemRow } from './LineItemRow';
 import { useBatchedItems } from './useBatchedItems';
-
-const renderLineItem = ({ item }) => <LineItemRow lineItemId={item} />;
+import { useViewportY, WindowedRow } from './WindowedRow';
 
 /**
  * The sortable line items. Rows read the store themselves, so an edit renders one row.
@@ -39,6 +38,15 @@ export const LineItemSection = memo(function LineItemSection({
     selectLineItemIds(state, estimateId),
   );
   const mountedIds = useBatchedItems(lineItemIds);
+  const { viewportY, onListLayout } = useViewportY(scrollRef);
+  const renderLineItem = useCallback(
+    ({ item }) => (
+      <WindowedRow viewportY={viewportY}>
+        <LineItemRow lineItemId={item} />
+      </WindowedRow>
+    ),
+    [viewportY],
+  );
   const saveOrder = useCallback(
     ({ key, toIndex }) =>
       dispatch(moveLineItem({ id: key, toIndex })).catch(showErrorToast),
@@ -72,7 +80,7 @@ export const LineItemSection = memo(function LineItemSection({
         title="Line items"
         trailing={<UnsureCountBadge estimateId={estimateId} />}
       />
-      <Card isPadded={false}>
+      <Card isPadded={false} onLayout={onListLayout}>
         <Sortable.Grid
           data={mountedIds}
           renderItem={renderLineItem}
@@ -82,6 +90,8 @@ export const LineItemSection = memo(function LineItemSection({
           overDrag="vertical"
           activeItemScale={1}
           dragActivationDelay={0}
+          // The default cancels a drag that moves 5 points in its first frame.
+          dragActivationFailOffset={Infinity}
           enableActiveItemSnap={false}
           itemEntering={null}
           itemExiting={null}
