@@ -80,7 +80,10 @@ test('editor', async ({ page, phone, business, captureScreen }) => {
   await getButton(page, 'Confirm Level subfloor').click();
   await expect(getButton(page, 'Save to price list')).toBeVisible();
   await captureScreen('editor-confirmed');
+});
 
+test('refused discount', async ({ page, phone, business, captureScreen }) => {
+  await launchEditor({ page, phone, business }, GENERATED_DRAFT);
   await phone.setOnline(false);
   await getField(page, 'Discount').fill('9,000');
   await expect(page.getByText('Fix the discount first')).toBeVisible();

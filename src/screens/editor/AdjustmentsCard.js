@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { Column, Row } from '../../components/Stack';
-import { TextField } from '../../components/TextField';
 import { spacing } from '../../theme';
+import { AdjustmentField } from './AdjustmentField';
 import { ValidUntilRow } from './ValidUntilRow';
 
 /**
@@ -16,23 +16,21 @@ export function AdjustmentsCard({ estimate, adjustments }) {
     <Card isPadded={false}>
       <Row align="flex-start" stacksOnLargeText style={styles.fields}>
         <Column isFlexible>
-          <TextField
+          <AdjustmentField
             label="Discount"
             prefix="$"
             placeholder="0.00"
-            inputMode="decimal"
-            enterKeyHint="done"
-            {...adjustments.discountField}
+            estimateId={estimate.id}
+            adjustment={adjustments.discount}
           />
         </Column>
         <Column isFlexible>
-          <TextField
+          <AdjustmentField
             label="Tax rate"
             suffix="%"
             placeholder="0"
-            inputMode="decimal"
-            enterKeyHint="done"
-            {...adjustments.taxRateField}
+            estimateId={estimate.id}
+            adjustment={adjustments.taxRate}
           />
         </Column>
       </Row>

@@ -30,11 +30,11 @@ function Editor({ estimateId }) {
   const navigation = useNavigation();
   const scrollRef = useAnimatedRef();
   const estimate = useSelector(state => selectEstimate(state, estimateId));
+  const adjustments = useAdjustments(estimate);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   return (
-    <ScreenWithTotals
-      estimate={estimate}
+    <Screen
       title={formatEstimateName(estimate)}
       action={{
         icon: 'dots-horizontal',
@@ -42,38 +42,27 @@ function Editor({ estimateId }) {
         onPress: () => setIsMenuVisible(true),
       }}
       scrollRef={scrollRef}
-      onPreview={() => navigation.navigate('ProposalPreview', { estimateId })}
+      footer={
+        <TotalsFooter
+          subtotal={estimate.subtotal}
+          adjustments={adjustments}
+          onPreview={() =>
+            navigation.navigate('ProposalPreview', { estimateId })
+          }
+        />
+      }
     >
       <SyncBanner />
       <GenerationRunningNotice estimateId={estimateId} />
       <JobCard estimateId={estimateId} />
       <ScopeCard estimateId={estimateId} scopeText={estimate.scopeText} />
       <LineItemSection estimateId={estimateId} scrollRef={scrollRef} />
+      <AdjustmentsCard estimate={estimate} adjustments={adjustments} />
       <EstimateActionsSheet
         estimateId={estimateId}
         isVisible={isMenuVisible}
         onClose={() => setIsMenuVisible(false)}
       />
-    </ScreenWithTotals>
-  );
-}
-
-/** Holds the typed discount and tax rate, so that a keystroke in them does not render `children`. */
-function ScreenWithTotals({ estimate, onPreview, children, ...screenProps }) {
-  const adjustments = useAdjustments(estimate);
-  return (
-    <Screen
-      footer={
-        <TotalsFooter
-          totals={adjustments.totals}
-          disabledReason={adjustments.blockingReason}
-          onPreview={onPreview}
-        />
-      }
-      {...screenProps}
-    >
-      {children}
-      <AdjustmentsCard estimate={estimate} adjustments={adjustments} />
     </Screen>
   );
 }

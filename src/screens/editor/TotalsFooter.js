@@ -3,28 +3,50 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatMoney } from '../../domain/format';
+import { applyDiscountAndTax } from '../../domain/totals';
 import { spacing } from '../../theme';
+import { useNumberEntry } from './numberEntry';
 
 function Term({ label, amount }) {
   return <Text variant="caption">{`${label} ${formatMoney(amount)}`}</Text>;
 }
 
 /**
+ * The totals with the discount and tax rate as typed. Why the proposal cannot be previewed takes
+ * the place of those two terms, so that the footer keeps its height during typing.
+ *
  * @param {object} props
- * @param {ReturnType<import('../../domain/totals').calculateTotals>} props.totals
- * @param {string} [props.disabledReason] Why the proposal cannot be previewed.
+ * @param {number} props.subtotal
+ * @param {ReturnType<import('./useAdjustments').useAdjustments>} props.adjustments
  * @param {() => void} props.onPreview
  */
-export function TotalsFooter({ totals, disabledReason, onPreview }) {
+export function TotalsFooter({ subtotal, adjustments, onPreview }) {
+  const discount = useNumberEntry(adjustments.discount);
+  const taxRate = useNumberEntry(adjustments.taxRate);
+  const totals = applyDiscountAndTax(subtotal, {
+    discountAmt: discount.value,
+    taxRatePct: taxRate.value,
+  });
+  const disabledReason =
+    (discount.error && 'Fix the discount first') ??
+    (taxRate.error && 'Fix the tax rate first');
   const total = formatMoney(totals.total);
   return (
     <>
       <Row justify="space-between" isWrapping gap={0} style={styles.terms}>
         <Term label="Subtotal" amount={totals.subtotal} />
-        {totals.appliedDiscount > 0 && (
-          <Term label="Discount" amount={-totals.appliedDiscount} />
+        {disabledReason ? (
+          <Text variant="caption" color="danger">
+            {disabledReason}
+          </Text>
+        ) : (
+          <>
+            {totals.appliedDiscount > 0 && (
+              <Term label="Discount" amount={-totals.appliedDiscount} />
+            )}
+            <Term label="Tax" amount={totals.taxAmt} />
+          </>
         )}
-        <Term label="Tax" amount={totals.taxAmt} />
       </Row>
       <Row justify="space-between" isWrapping gap={spacing.sm}>
         <View
@@ -45,11 +67,6 @@ export function TotalsFooter({ totals, disabledReason, onPreview }) {
           style={styles.button}
         />
       </Row>
-      {disabledReason ? (
-        <Text variant="caption" color="danger" align="right">
-          {disabledReason}
-        </Text>
-      ) : null}
     </>
   );
 }

@@ -24,6 +24,14 @@ test('a discount above the subtotal is refused and leaves no prefix saved', asyn
   expect(await findButton('Preview PDF')).toBeDisabled();
 });
 
+test('the footer says which field stops the preview', async () => {
+  await renderEditor({ lineItems: [TILE] });
+
+  await typeInto('Tax rate', '30');
+
+  expect(await screen.findByText('Fix the tax rate first')).toBeOnTheScreen();
+});
+
 test('a subtotal that drops below the discount gives a total of 0 and an error', async () => {
   await renderEditor({ lineItems: [TILE, GROUT], discountAmt: 50 });
 

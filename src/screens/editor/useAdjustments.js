@@ -1,3 +1,4 @@
+import { useMemo, useState } from 'react';
 import { exceedsTotalLimit } from '../../domain/estimateLimits';
 import {
   formatAmountInput,
@@ -5,56 +6,69 @@ import {
   formatNumber,
 } from '../../domain/format';
 import { parseAmount, parsePercentage } from '../../domain/parse';
-import { applyDiscountAndTax } from '../../domain/totals';
 import {
   createAmountRules,
   createPercentageRules,
   LIMITS,
 } from '../../domain/validation';
 import { describeError } from '../../store/errors';
-import { useNumberField } from './useNumberField';
+import { createEntryStore } from './numberEntry';
 
 /**
- * @param {object} estimate
- * @returns {{discountField: object, taxRateField: object, totals: object, blockingReason?: string}}
- *   The TextField props of both fields, the totals as typed, and why the estimate cannot be previewed.
+ * @typedef {object} Adjustment
+ * @property {'discountAmt' | 'taxRatePct'} field
+ * @property {number} storedValue
+ * @property {import('./numberEntry').NumberFormat} format
+ * @property {ReturnType<typeof createEntryStore>} entryStore
  */
-export function useAdjustments(estimate) {
+
+function getTotalLimitError(estimate) {
+  return exceedsTotalLimit(estimate.subtotal, estimate)
+    ? describeError({ code: 'total_limit_exceeded' })
+    : undefined;
+}
+
+function createDiscountFormat(estimate) {
   const { subtotal } = estimate;
-
-  function getTotalLimitError(fields) {
-    return exceedsTotalLimit(subtotal, { ...estimate, ...fields })
-      ? describeError({ code: 'total_limit_exceeded' })
-      : undefined;
-  }
-
-  const discount = useNumberField(estimate, 'discountAmt', {
+  return {
     rules: createAmountRules(LIMITS.estimate.discountAmt, {
       validate: discountAmt =>
         discountAmt > subtotal
           ? `Can’t be more than the ${formatMoney(subtotal)} subtotal.`
-          : getTotalLimitError({ discountAmt }),
+          : getTotalLimitError({ ...estimate, discountAmt }),
     }),
     parseText: parseAmount,
     formatValue: formatAmountInput,
-  });
-  const taxRate = useNumberField(estimate, 'taxRatePct', {
+  };
+}
+
+function createTaxRateFormat(estimate) {
+  return {
     rules: createPercentageRules(LIMITS.estimate.taxRatePct, {
-      validate: taxRatePct => getTotalLimitError({ taxRatePct }),
+      validate: taxRatePct => getTotalLimitError({ ...estimate, taxRatePct }),
     }),
     parseText: parsePercentage,
     formatValue: formatNumber,
-  });
+  };
+}
 
+function useAdjustment(estimate, field, createFormat) {
+  const [entryStore] = useState(createEntryStore);
+  const format = useMemo(
+    () => createFormat(estimate),
+    [createFormat, estimate],
+  );
+  return { field, storedValue: estimate[field], format, entryStore };
+}
+
+/**
+ * The discount and the tax rate, for their fields and the totals. Typing does not render the caller.
+ *
+ * @returns {{discount: Adjustment, taxRate: Adjustment}}
+ */
+export function useAdjustments(estimate) {
   return {
-    discountField: discount.inputProps,
-    taxRateField: taxRate.inputProps,
-    totals: applyDiscountAndTax(subtotal, {
-      discountAmt: discount.value,
-      taxRatePct: taxRate.value,
-    }),
-    blockingReason:
-      (discount.inputProps.error && 'Fix the discount first') ??
-      (taxRate.inputProps.error && 'Fix the tax rate first'),
+    discount: useAdjustment(estimate, 'discountAmt', createDiscountFormat),
+    taxRate: useAdjustment(estimate, 'taxRatePct', createTaxRateFormat),
   };
 }
