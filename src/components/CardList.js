@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { Fragment, useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radii, spacing } from '../theme';
@@ -8,13 +8,19 @@ import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 // FlashList's default keeps the first visible row in place, which hides rows that a filter adds above it.
 const NO_SCROLL_ANCHOR = { disabled: true };
 
-/**
- * This many rows are drawn in the list's header, in one render. FlashList measures each row that
- * it adds and then renders again, which is too slow for rows that change with every keystroke.
- */
-export const LEADING_ROW_COUNT = 5;
-
 const getRecordId = record => record.id;
+
+/** One row of a CardList's card. @param {{isFirst: boolean, isLast: boolean}} props */
+export function CardListRow({ isFirst, isLast, children }) {
+  const styles = useStyles();
+  return (
+    <View
+      style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
+    >
+      {children}
+    </View>
+  );
+}
 
 /**
  * A virtualized list drawn as one card, for a Screen with `isScrollable={false}`.
@@ -23,6 +29,7 @@ const getRecordId = record => record.id;
  * @param {Array<{id: string}>} props.data
  * @param {(item: *) => import('react').ReactNode} props.renderRow keep it stable, so that unchanged rows are skipped
  * @param {import('react').ReactNode} [props.header] scrolls with the rows
+ * @param {import('react').ReactNode} [props.firstRows] CardListRows above those of `data`; not virtualized
  * @param {import('react').ReactElement} [props.emptyState]
  * @param {boolean} [props.hasFloatingButton]
  */
@@ -30,6 +37,7 @@ export function CardList({
   data,
   renderRow,
   header,
+  firstRows,
   emptyState,
   hasFloatingButton = false,
   ...listProps
@@ -38,40 +46,33 @@ export function CardList({
   const paddingBottom =
     useSafeAreaInsets().bottom +
     (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : spacing.gutter);
-  const virtualizedItems = useMemo(() => data.slice(LEADING_ROW_COUNT), [data]);
-  const [firstItem] = data;
   const lastItem = data[data.length - 1];
+  const hasFirstRows = Boolean(firstRows);
 
   const renderItem = useCallback(
-    ({ item }) => (
-      <View
-        style={[
-          styles.row,
-          item === firstItem && styles.firstRow,
-          item === lastItem && styles.lastRow,
-        ]}
+    ({ item, index }) => (
+      <CardListRow
+        isFirst={index === 0 && !hasFirstRows}
+        isLast={item === lastItem}
       >
         {renderRow(item)}
-      </View>
+      </CardListRow>
     ),
-    [firstItem, lastItem, renderRow, styles],
+    [hasFirstRows, lastItem, renderRow],
   );
 
   return (
     <FlashList
-      data={virtualizedItems}
+      data={data}
       renderItem={renderItem}
       keyExtractor={getRecordId}
       ListHeaderComponent={
         <>
           {header ? <View style={styles.header}>{header}</View> : null}
-          {data.slice(0, LEADING_ROW_COUNT).map((item, index) => (
-            // Keyed by index, so that another record reuses the row's views.
-            <Fragment key={index}>{renderItem({ item })}</Fragment>
-          ))}
-          {data.length === 0 && emptyState}
+          {firstRows}
         </>
       }
+      ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"

@@ -22,8 +22,8 @@ export function AdjustmentField({ estimateId, adjustment, ...fieldProps }) {
     const fields = { [field]: value };
     try {
       await dispatch(updateEstimate({ id: estimateId, fields }));
-      if (entryStore.getEntry() === entry) {
-        entryStore.setEntry({ ...entry, savedValue: value });
+      if (entryStore.getValue() === entry) {
+        entryStore.setValue({ ...entry, savedValue: value });
       }
     } catch (saveError) {
       showErrorToast(saveError);
@@ -34,14 +34,14 @@ export function AdjustmentField({ estimateId, adjustment, ...fieldProps }) {
   const isFinished = entry && !isFocused && !error && unsavedValue === null;
   useEffect(() => {
     if (isFinished) {
-      entryStore.setEntry(null);
+      entryStore.setValue(null);
     }
   }, [entryStore, isFinished]);
 
   // Refused text such as "200" must not leave its valid prefix "20" saved.
   function changeText(nextText) {
     const { value = valueAtFocus.current } = parseEntryText(nextText, format);
-    entryStore.setEntry({ text: nextText, fallbackValue: value });
+    entryStore.setValue({ text: nextText, fallbackValue: value });
   }
 
   function startTyping() {

@@ -1,5 +1,6 @@
 // The text being typed into a number field that has no Save button. Blank text means 0.
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
+import { useStoreValue } from '../../store/valueStore';
 
 /**
  * @typedef {{rules: object, parseText: Function, formatValue: Function}} NumberFormat
@@ -9,26 +10,6 @@ import { useMemo, useSyncExternalStore } from 'react';
  * @property {number} fallbackValue Applies while `text` is refused.
  * @property {number} [savedValue]
  */
-
-/**
- * Holds one NumberEntry, or null, for a field and for the totals. State in their common parent
- * would render the whole screen on each keystroke, and a context would search every line item.
- */
-export function createEntryStore() {
-  const listeners = new Set();
-  let entry = null;
-  return {
-    getEntry: () => entry,
-    setEntry(nextEntry) {
-      entry = nextEntry;
-      listeners.forEach(listener => listener());
-    },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
-}
 
 /** @param {string} text @param {NumberFormat} format @returns {{value?: number, error?: string}} */
 export function parseEntryText(text, { rules, parseText }) {
@@ -60,7 +41,7 @@ function resolveEntry(entry, storedValue, format) {
  *   `value` includes typing that is not saved yet.
  */
 export function useNumberEntry({ entryStore, storedValue, format }) {
-  const entry = useSyncExternalStore(entryStore.subscribe, entryStore.getEntry);
+  const entry = useStoreValue(entryStore);
   return useMemo(
     () => resolveEntry(entry, storedValue, format),
     [entry, format, storedValue],

@@ -12,14 +12,14 @@ import {
   LIMITS,
 } from '../../domain/validation';
 import { describeError } from '../../store/errors';
-import { createEntryStore } from './numberEntry';
+import { createValueStore } from '../../store/valueStore';
 
 /**
  * @typedef {object} Adjustment
  * @property {'discountAmt' | 'taxRatePct'} field
  * @property {number} storedValue
  * @property {import('./numberEntry').NumberFormat} format
- * @property {ReturnType<typeof createEntryStore>} entryStore
+ * @property {import('../../store/valueStore').ValueStore<import('./numberEntry').NumberEntry | null>} entryStore
  */
 
 function getTotalLimitError(estimate) {
@@ -53,7 +53,7 @@ function createTaxRateFormat(estimate) {
 }
 
 function useAdjustment(estimate, field, createFormat) {
-  const [entryStore] = useState(createEntryStore);
+  const [entryStore] = useState(() => createValueStore(null));
   const format = useMemo(
     () => createFormat(estimate),
     [createFormat, estimate],

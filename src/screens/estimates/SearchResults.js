@@ -1,93 +1,77 @@
-import { memo } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { useMemo, useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '../../components/Button';
-import { CardList, LEADING_ROW_COUNT } from '../../components/CardList';
+import { CardList } from '../../components/CardList';
 import { SkeletonRows } from '../../components/Skeleton';
-import { formatNumber } from '../../domain/format';
 import { selectAreListsLoaded, synchronize } from '../../store/syncStatus';
 import { useAsyncAction } from '../../store/useAsyncAction';
-import { spacing } from '../../theme';
 import { showErrorToast } from '../forms/showErrorToast';
 import { SyncBanner } from '../syncStatus/SyncBanner';
+import { FIRST_MATCH_COUNT, FirstMatches } from './FirstMatches';
 
-/** About as many as fit above a keyboard. "Show all" counts as one. */
-const MAX_ROW_COUNT_WHILE_TYPING = LEADING_ROW_COUNT;
-
-const dismissKeyboard = () => Keyboard.dismiss();
+/**
+ * @typedef {object} SearchProps
+ * @property {import('../../store/valueStore').ValueStore<string>} queryStore
+ * @property {(query: string) => Array<{id: string}>} search
+ * @property {boolean} isTyping
+ * @property {(record: object) => import('react').ReactNode} renderRow
+ * @property {import('react').ReactElement} emptyState Shown without records and without a query.
+ * @property {() => void} onClear
+ */
 
 /** A screen reader and a mouse wheel scroll without a drag. */
 function dismissKeyboardIfScrolled({ nativeEvent }) {
   if (nativeEvent.contentOffset.y > 0) {
-    dismissKeyboard();
+    Keyboard.dismiss();
   }
 }
 
-/** As tall as the window: Android reports a drag, which closes the keyboard, only in a list that can scroll. */
-function ShowAllFooter({ recordCount }) {
-  const { height } = useWindowDimensions();
-  return (
-    <Button
-      title={`Show all ${formatNumber(recordCount)}`}
-      variant="text"
-      onPress={dismissKeyboard}
-      style={{ height, paddingTop: spacing.xs }}
-    />
+/** None while `isTyping`: the keyboard covers them, and a keystroke then does not render the list. */
+function useRemainingMatches({ queryStore, search, isTyping }) {
+  const query = useSyncExternalStore(queryStore.subscribe, () =>
+    isTyping ? null : queryStore.getValue(),
+  );
+  return useMemo(
+    () => (query === null ? [] : search(query).slice(FIRST_MATCH_COUNT)),
+    [query, search],
   );
 }
 
 /**
- * The list of a SearchableListScreen, with pull to refresh. While `isTyping`, it holds only the
- * first rows, since each key can replace all of them and the keyboard covers the others.
+ * The list of a SearchableListScreen, with pull to refresh. `ref` receives the FlashList.
  *
- * @param {object} props
- * @param {import('react').Ref} props.ref Receives the FlashList.
- * @param {Array<{id: string}>} props.records
- * @param {boolean} props.isTyping
- * @param {(record: object) => import('react').ReactNode} props.renderRow
- * @param {import('react').ReactNode} [props.filters]
- * @param {import('react').ReactElement} props.emptyState
+ * @param {SearchProps & {ref: import('react').Ref, filters?: import('react').ReactNode}} props
  */
-export const SearchResults = memo(function SearchResultsView({
-  ref,
-  records,
-  isTyping,
-  renderRow,
-  filters,
-  emptyState,
-}) {
+export function SearchResults({ ref, filters, ...searchProps }) {
   const dispatch = useDispatch();
   const isLoaded = useSelector(selectAreListsLoaded);
+  const remainingMatches = useRemainingMatches(searchProps);
   const refresh = useAsyncAction(() =>
     dispatch(synchronize()).catch(showErrorToast),
   );
-  const loadedRecords = isLoaded ? records : [];
-  const isTruncated =
-    isTyping && loadedRecords.length > MAX_ROW_COUNT_WHILE_TYPING;
 
   return (
     <CardList
       ref={ref}
-      data={
-        isTruncated
-          ? loadedRecords.slice(0, MAX_ROW_COUNT_WHILE_TYPING - 1)
-          : loadedRecords
-      }
-      renderRow={renderRow}
       header={
         <>
           <SyncBanner />
           {filters}
         </>
       }
-      ListFooterComponent={
-        isTruncated ? <ShowAllFooter recordCount={records.length} /> : null
+      firstRows={
+        isLoaded ? (
+          <FirstMatches {...searchProps} />
+        ) : (
+          <SkeletonRows rowCount={6} />
+        )
       }
-      onScroll={isTruncated ? dismissKeyboardIfScrolled : undefined}
-      emptyState={isLoaded ? emptyState : <SkeletonRows rowCount={6} />}
+      data={isLoaded ? remainingMatches : []}
+      renderRow={searchProps.renderRow}
+      onScroll={searchProps.isTyping ? dismissKeyboardIfScrolled : undefined}
       hasFloatingButton
       refreshing={refresh.isPending}
       onRefresh={refresh.run}
     />
   );
-});
+}

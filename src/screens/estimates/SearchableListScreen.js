@@ -1,9 +1,13 @@
-import { useEffect, useRef, useState } from 'react';
-import { NoResults } from '../../components/EmptyState';
+import { useRef, useState } from 'react';
 import { FloatingButton } from '../../components/FloatingButton';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { createValueStore, useStoreValue } from '../../store/valueStore';
 import { SearchResults } from './SearchResults';
+
+function QueryField({ queryStore, ...fieldProps }) {
+  return <SearchField value={useStoreValue(queryStore)} {...fieldProps} />;
+}
 
 /**
  * A drawer section that lists synced records: search, pull to refresh, and the loading and
@@ -29,18 +33,21 @@ export function SearchableListScreen({
   createAction,
   ...screenProps
 }) {
-  const [query, setQuery] = useState('');
+  const [queryStore] = useState(() => createValueStore(''));
   const [isTyping, setIsTyping] = useState(false);
   const listRef = useRef(null);
-  const records = search(query);
-
-  useEffect(() => {
-    listRef.current.scrollToTop({ animated: false });
-  }, [query]);
+  const scrollToTop = () => listRef.current.scrollToTop({ animated: false });
 
   function startTyping() {
-    listRef.current.scrollToTop({ animated: false });
+    scrollToTop();
     setIsTyping(true);
+  }
+
+  function setQuery(query) {
+    queryStore.setValue(query);
+    if (!isTyping) {
+      scrollToTop();
+    }
   }
 
   function showAll() {
@@ -53,9 +60,9 @@ export function SearchableListScreen({
       leading="menu"
       isScrollable={false}
       extension={
-        <SearchField
+        <QueryField
           placeholder={searchPlaceholder}
-          value={query}
+          queryStore={queryStore}
           onChangeText={setQuery}
           onFocus={startTyping}
           onBlur={() => setIsTyping(false)}
@@ -65,17 +72,13 @@ export function SearchableListScreen({
     >
       <SearchResults
         ref={listRef}
-        records={records}
+        queryStore={queryStore}
+        search={search}
         isTyping={isTyping}
         renderRow={renderRow}
         filters={filters}
-        emptyState={
-          records.length === 0 && query.trim() ? (
-            <NoResults query={query} onClear={showAll} />
-          ) : (
-            emptyState
-          )
-        }
+        emptyState={emptyState}
+        onClear={showAll}
       />
       {createAction && !isTyping && (
         <FloatingButton
