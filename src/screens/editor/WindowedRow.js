@@ -15,7 +15,7 @@ import { makeStyles } from '../../theme';
 /** Rows are mounted up to this many window heights from the middle of the viewport. */
 const MOUNT_DISTANCE = 2;
 /** Rows are checked again after this many points of scrolling, not on each frame. */
-const SCROLL_STEP = 100;
+const SCROLL_STEP = 300;
 
 /**
  * @param {import('react-native-reanimated').AnimatedRef} scrollRef The scroll view around the list.
