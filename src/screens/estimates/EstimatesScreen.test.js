@@ -8,7 +8,11 @@ import {
 import { Keyboard, RefreshControl } from 'react-native';
 import { MemoryApi } from '../../../dev/memoryApi/MemoryApi';
 import { renderApp } from '../../../dev/testKit/renderApp';
-import { typeInto, pressButton } from '../../../dev/testKit/userActions';
+import {
+  findButton,
+  pressButton,
+  typeInto,
+} from '../../../dev/testKit/userActions';
 import { getEstimateRouteName } from './estimateRoute';
 
 const SEARCH_LABEL = 'Search client, job or number';
@@ -76,6 +80,20 @@ test.each([
   [{ status: 'sent', total: 100, scopeText: '' }, 'EstimateDetail'],
 ])('%j opens in %s', (estimate, expected) => {
   expect(getEstimateRouteName(estimate)).toBe(expected);
+});
+
+test('a row opens its own estimate after a live update moves it', async () => {
+  const server = new MemoryApi();
+  server.addEstimate({ number: 1, title: 'Backsplash', lineItems: [{}] });
+  await renderApp({ server, route: 'Estimates' });
+  const row = await findButton(/Backsplash/);
+  server.addEstimate({ number: 2, title: 'Stairs', lineItems: [{}] });
+  server.announceCursor();
+  await expectListedJobs(['#2 · Stairs', '#1 · Backsplash']);
+
+  await userEvent.press(row);
+
+  expect(await screen.findByText('Estimate #1')).toBeOnTheScreen();
 });
 
 test('a refresh that fails says so', async () => {

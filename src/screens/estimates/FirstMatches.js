@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { CardListRow } from '../../components/CardList';
@@ -25,23 +25,42 @@ function ShowAllButton({ recordCount }) {
   );
 }
 
+/** Returns `records` as they were when `query` was typed, before any live update. */
+function useInitialRecords(query, records) {
+  const [initial, setInitial] = useState({ query, records });
+  if (initial.query !== query) {
+    setInitial({ query, records });
+  }
+  return initial.records;
+}
+
+/**
+ * The matches of a new query reuse the mounted rows in order. After a live update each record
+ * keeps its row, so that a press in progress cannot open another record.
+ */
+function getRowKey({ id }, initialRecords) {
+  const index = initialRecords
+    .slice(0, FIRST_MATCH_COUNT)
+    .findIndex(record => record.id === id);
+  return index === -1 ? id : index;
+}
+
 const MatchRows = memo(function MatchRowsView({
   records,
+  initialRecords,
   isTyping,
   renderRow,
 }) {
   const isTruncated = isTyping && records.length > FIRST_MATCH_COUNT;
-  const listedRecords = isTruncated
-    ? records.slice(0, FIRST_MATCH_COUNT - 1)
-    : records;
+  const rowCount = isTruncated ? FIRST_MATCH_COUNT - 1 : FIRST_MATCH_COUNT;
+  const lastRecord = records[(isTruncated ? rowCount : records.length) - 1];
   return (
     <>
-      {listedRecords.slice(0, FIRST_MATCH_COUNT).map((record, index) => (
-        // Keyed by index, so that another record reuses the row's views.
+      {records.slice(0, rowCount).map((record, index) => (
         <CardListRow
-          key={index}
+          key={getRowKey(record, initialRecords)}
           isFirst={index === 0}
-          isLast={index === listedRecords.length - 1}
+          isLast={record === lastRecord}
         >
           {renderRow(record)}
         </CardListRow>
@@ -66,7 +85,8 @@ export function FirstMatches({
   onClear,
 }) {
   const query = useStoreValue(queryStore);
-  const records = search(query);
+  const records = useMemo(() => search(query), [query, search]);
+  const initialRecords = useInitialRecords(query, records);
   if (records.length === 0) {
     return query.trim() ? (
       <NoResults query={query} onClear={onClear} />
@@ -75,6 +95,11 @@ export function FirstMatches({
     );
   }
   return (
-    <MatchRows records={records} isTyping={isTyping} renderRow={renderRow} />
+    <MatchRows
+      records={records}
+      initialRecords={initialRecords}
+      isTyping={isTyping}
+      renderRow={renderRow}
+    />
   );
 }
