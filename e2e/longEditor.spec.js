@@ -58,6 +58,20 @@ test('scrolling does not change the height of the list', async ({ page }) => {
   expect(await getScrollHeight(page)).toBe(expectedHeight);
 });
 
+test('a larger text size also resizes the unmounted lines', async ({
+  page,
+  phone,
+}) => {
+  await scrollToEnd(page);
+  await phone.setFontScale(1.3);
+  await scrollToEnd(page);
+  const expectedHeight = await getScrollHeight(page);
+
+  await scrollUntilInViewport(getRoomLine(page, 1), -SCROLL_STEP);
+
+  expect(await getScrollHeight(page)).toBe(expectedHeight);
+});
+
 test('a line that was unmounted can be swiped away', async ({
   page,
   business,

@@ -4,6 +4,7 @@ const CONTROL_NAMES = [
   'getReminders',
   'interruptRecording',
   'setDepthSensor',
+  'setFontScale',
   'setForeground',
   'setOnline',
   'setPermission',

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { Screen } from '../../components/Screen';
@@ -31,6 +32,7 @@ function Editor({ estimateId }) {
   const scrollRef = useAnimatedRef();
   const estimate = useSelector(state => selectEstimate(state, estimateId));
   const adjustments = useAdjustments(estimate);
+  const { width, fontScale } = useWindowDimensions();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   return (
@@ -56,7 +58,12 @@ function Editor({ estimateId }) {
       <GenerationRunningNotice estimateId={estimateId} />
       <JobCard estimateId={estimateId} />
       <ScopeCard estimateId={estimateId} scopeText={estimate.scopeText} />
-      <LineItemSection estimateId={estimateId} scrollRef={scrollRef} />
+      <LineItemSection
+        // Unmounted rows keep their measured height, which depends on both.
+        key={`${width}:${fontScale}`}
+        estimateId={estimateId}
+        scrollRef={scrollRef}
+      />
       <AdjustmentsCard estimate={estimate} adjustments={adjustments} />
       <EstimateActionsSheet
         estimateId={estimateId}

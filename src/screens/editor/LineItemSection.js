@@ -59,6 +59,7 @@ export const LineItemSection = memo(function LineItemSection({
       icon="tag-outline"
       variant="text"
       onPress={() => navigation.navigate('PricePicker', { estimateId })}
+      style={styles.priceListButton}
     />
   );
 
@@ -135,5 +136,6 @@ function UnsureCountBadge({ estimateId }) {
 
 const styles = StyleSheet.create({
   actions: { paddingHorizontal: spacing.sm, paddingVertical: 2 },
+  priceListButton: { maxWidth: '100%' },
   limit: { padding: spacing.gutter },
 });

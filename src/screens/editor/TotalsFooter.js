@@ -13,7 +13,7 @@ function Term({ label, amount }) {
 
 /**
  * The totals with the discount and tax rate as typed. Why the proposal cannot be previewed takes
- * the place of those two terms, so that the footer keeps its height during typing.
+ * the place of those two terms, so that it adds no line to the footer during typing.
  *
  * @param {object} props
  * @param {number} props.subtotal
