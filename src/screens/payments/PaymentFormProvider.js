@@ -69,7 +69,7 @@ export function PaymentFormProvider({
   });
   const serverPreview = useServerPreview(localQuote, {
     remainingAmount,
-    typedText: values.fixedAmount + values.depositPct,
+    typedText: [values.fixedAmount, values.depositPct].join(' '),
     isEnabled: business.payoutReady,
   });
   const quote = applyPreview(localQuote, serverPreview.preview);

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressControl } from '../../../dev/testKit/estimateScreens';
 import {
   CLIENT_PAYS,
@@ -7,6 +7,8 @@ import {
   typeFixedAmount,
 } from '../../../dev/testKit/paymentForm';
 import { pressButton } from '../../../dev/testKit/userActions';
+
+const KEY_INTERVAL_MS = 200;
 
 describe('the preview', () => {
   test('shows the net payout of each payer', async () => {
@@ -38,8 +40,15 @@ describe('the preview', () => {
   test('is requested once for an amount that is typed without a pause', async () => {
     const { server } = await renderForm();
     await screen.findByText(/By e-mail/);
+    await pressControl('radio', 'Fixed amount');
 
-    await typeFixedAmount('250.50');
+    jest.useFakeTimers();
+    for (const text of ['2', '25', '250', '250.', '250.5']) {
+      fireEvent.changeText(screen.getByLabelText('Amount'), text);
+      await act(() => jest.advanceTimersByTimeAsync(KEY_INTERVAL_MS));
+    }
+    await act(() => jest.advanceTimersByTimeAsync(KEY_INTERVAL_MS));
+    jest.useRealTimers();
 
     await waitFor(() => expect(getSendButton()).toBeEnabled());
     expect(server.getRequestBodies('previewPaymentRequest')).toMatchObject([
