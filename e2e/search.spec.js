@@ -11,6 +11,8 @@ test.beforeEach(async ({ page, phone, business }) => {
   }
   await phone.launchApp(business.owner);
   await getButton(page, 'Estimates').click();
+  // Unlike `fill`, a click waits for the end of the screen's transition.
+  await page.getByRole('searchbox').click();
   await page.getByRole('searchbox').fill('tile');
   await expect(getRows(page)).toHaveCount(4);
 });
